@@ -14,6 +14,7 @@ export * from './reconcile/reconcile';
 export * from './reconcile/state';
 export * from './roads';
 export * from './schedule';
+export * from './schedule-words';
 export * from './schemas/common';
 export * from './schemas/conditions';
 export * from './schemas/device';
