@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { themedStyles } from '@/lib/theme';
+
+interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  /** What a screen reader says: a row as one sentence. */
+  label: string;
+  /** Makes it a toggle, and says whether it is on. */
+  selected?: boolean;
+  /** How a press shows: `shade` darkens a row or card, `fade` suits a coloured fill. */
+  feedback?: 'shade' | 'fade';
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of everything that can be tapped. Never put one inside another. */
+export function Touchable({ label, selected, feedback = 'shade', style, ...rest }: Props): ReactElement {
+  const styles = useStyles();
+  const toggle = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [style, pressed && styles[feedback], rest.disabled && styles.disabled]}
+      {...toggle}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  shade: { backgroundColor: colors.pressed },
+  fade: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+}));

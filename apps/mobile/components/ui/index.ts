@@ -1,0 +1,17 @@
+export { Badge } from './Badge';
+export { Button, IconButton } from './Button';
+export { Card, type CardStatus, Divider, StatusPill } from './Card';
+export { Chip, ChipRow } from './Chip';
+export { SearchField, TextField } from './Fields';
+export { FigureTile } from './FigureTile';
+export { haptic } from './haptics';
+export { Icon, IconTile } from './Icon';
+export { RouteShield } from './RouteShield';
+export { CheckboxRow, MenuRow, Row, RowGroup, SectionHeading, SwitchRow } from './Rows';
+export { List, Screen } from './Screen';
+export { Segmented } from './Segmented';
+export { ConfirmDialog, Sheet } from './Sheet';
+export { Skeleton } from './Skeleton';
+export { EmptyState, ErrorState, Notice } from './States';
+export { Text } from './Text';
+export { Touchable } from './Touchable';
