@@ -1,0 +1,2 @@
+export { now, useNow } from './now';
+export { useTimeView } from './time-view';

@@ -1,0 +1,5 @@
+export function onChangedElsewhere(key: string, listener: () => void): void {
+  window.addEventListener('storage', (event) => {
+    if (event.key === key) listener();
+  });
+}
