@@ -22,9 +22,10 @@ const CONTACT = new RegExp(`${EMAIL.source}|${PHONE.source}`, 'gi');
 
 /** Stands where a contact was. `tidy` has removed any that the text held. */
 const GAP = '\0';
+const ASKING = '(?:for )?(?:(?:more|further|additional) )?(?:project )?(?:info|questions|details|inquir)';
+const REACHING = '(?:project )?(?:contact|call\\b|phone|e-?mail|hotline)';
 const INVITATION = new RegExp(
-  '\\b(?:for (?:more |further |additional )?(?:info|questions|details|updates|inquir)|if you have|questions|please|' +
-    `contact|call\\b|phone|e-?mail|text\\b|hotline)[^${GAP}]{0,120}${GAP}(?:[^${GAP}]{0,40}${GAP})*` +
+  `\\b(?:${ASKING}|if you have|(?:please )?${REACHING})[^${GAP}]{0,120}${GAP}(?:[^${GAP}]{0,40}${GAP})*` +
     `(?: (?:for|with|to|if) [^${GAP}]{0,80}$)?`,
   'gi',
 );
