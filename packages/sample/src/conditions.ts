@@ -45,9 +45,9 @@ const SECTIONS: Record<RoadKey, Section[]> = {
   'SR-88': [
     ['Jackson', 'Pine Grove', 'dry'],
     ['Pine Grove', 'Cooks Station', 'scattered_showers', 'rain'],
-    ['Cooks Station', 'Silver Lake', 'snow'],
+    ['Cooks Station', 'Silver Lake', 'drifted_snow'],
     ['Silver Lake', 'Carson Pass', 'blowing_snow', 'drifted_snow'],
-    ['Carson Pass', 'Picketts Junction', 'drifted_snow'],
+    ['Carson Pass', 'Picketts Junction', 'snow'],
     ['Picketts Junction', 'Woodfords', 'high_wind'],
   ],
   'SR-89': [
