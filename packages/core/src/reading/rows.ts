@@ -59,3 +59,17 @@ export function readRows<Row>(rows: readonly Row[], reader: RowReader<Row>): Rea
 export function readingOf(reports: Report[]): Reading {
   return { rowCount: reports.length, reports, broken: [], skipped: {} };
 }
+
+/** The pages or files of one source as one reading. */
+export function joinReadings(parts: Reading[]): Reading {
+  const skipped: Reading['skipped'] = {};
+  for (const [why, count] of parts.flatMap((part) => Object.entries(part.skipped))) {
+    skipped[why] = (skipped[why] ?? 0) + count;
+  }
+  return {
+    rowCount: parts.reduce((sum, { rowCount }) => sum + rowCount, 0),
+    reports: parts.flatMap(({ reports }) => reports),
+    broken: parts.flatMap(({ broken }) => broken),
+    skipped,
+  };
+}
