@@ -1,18 +1,32 @@
-import type { ReactElement } from 'react';
+import { SplashScreen } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppTheme } from '@/components/navigation/AppTheme';
 import { RootStack } from '@/components/navigation/RootStack';
 import { useAppFonts } from '@/components/navigation/useAppFonts';
 import { ToastHost } from '@/components/ui/Toast';
+import { DataProvider } from '@/lib/feeds';
 
-export default function RootLayout(): ReactElement | null {
-  if (!useAppFonts()) return null;
+/** A detail opened by a link or a push still has the tabs beneath it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+void SplashScreen.preventAutoHideAsync();
+
+function App(): ReactElement {
+  useEffect(() => void SplashScreen.hideAsync(), []);
+  return (
+    <AppTheme>
+      <RootStack />
+      <ToastHost />
+    </AppTheme>
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  const hasFonts = useAppFonts();
   return (
     <GestureHandlerRootView>
-      <AppTheme>
-        <RootStack />
-        <ToastHost />
-      </AppTheme>
+      <DataProvider>{hasFonts && <App />}</DataProvider>
     </GestureHandlerRootView>
   );
 }

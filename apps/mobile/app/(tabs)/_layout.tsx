@@ -1,6 +1,16 @@
+import { Redirect, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
+import { useUnreadCount } from '@/lib/push';
+import { useSettings } from '@/lib/stores/settings';
+
+/** A redirect waits for the focus, so a link to an incident opens first and the question comes after. */
+function ToWelcome(): ReactElement {
+  return <Redirect href={{ pathname: '/welcome', params: { next: usePathname() } }} />;
+}
 
 export default function TabsLayout(): ReactElement {
-  return <TabBar unread={0} />;
+  const hasRegion = useSettings((settings) => settings.regionId !== null);
+  const unread = useUnreadCount();
+  return hasRegion ? <TabBar unread={unread} /> : <ToWelcome />;
 }

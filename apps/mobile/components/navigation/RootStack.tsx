@@ -7,6 +7,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack screenOptions={useStackOptions()} screenLayout={chromeLayout}>
       <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      <Stack.Screen name="welcome" options={{ headerShown: false, gestureEnabled: false }} />
       <Stack.Screen name="incident/[id]" options={{ ...MODAL, title: 'Incident' }} />
       <Stack.Screen name="route/[id]" options={{ ...MODAL, title: 'Route' }} />
       <Stack.Screen name="camera/[id]" options={{ ...SHEET, title: 'Camera' }} />

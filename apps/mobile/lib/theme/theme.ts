@@ -8,7 +8,9 @@ export interface Theme {
   colors: Record<Ink | keyof (typeof SURFACES)['dark'], string>;
 }
 
-export function buildTheme(scheme: Scheme, accent: AccentName): Theme {
+/** An accent that this version doesn't have reads as amber. */
+export function buildTheme(scheme: Scheme, accentName: string): Theme {
+  const accent = Object.keys(ACCENTS).includes(accentName) ? (accentName as AccentName) : 'amber';
   const hues = Object.fromEntries(Object.entries(HUES).map(([hue, values]) => [hue, values[scheme]]));
   return {
     scheme,
