@@ -1,0 +1,33 @@
+import type { ConditionSegment, RoadEvent } from '@roads/core';
+import { useMemo } from 'react';
+import { type FeedView, useFeed } from '@/lib/feeds';
+import { collect } from './collect';
+import { type Coverage, coverageOf } from './coverage';
+
+const NONE: never[] = [];
+const indexes = new WeakMap<object, Map<string | null, unknown[]>>();
+
+/** One route's rows. A feed is indexed once, however many routes are on show. */
+export function onRoute<T extends { routeId: string | null }>(rows: T[] | undefined, routeId: string): T[] {
+  if (!rows) return NONE;
+  const index = indexes.get(rows) ?? collect(rows, (row) => row.routeId);
+  indexes.set(rows, index);
+  return (index.get(routeId) as T[] | undefined) ?? NONE;
+}
+
+/** What the state of any route in a region is read from. */
+export interface RoadFeeds {
+  incidents: RoadEvent[] | undefined;
+  segments: ConditionSegment[] | undefined;
+  coverage: Coverage;
+}
+
+/** Planned work that is in effect is among the incidents, so these two feeds tell all of now. */
+export function useRoadFeeds(regionId?: string): RoadFeeds & { views: FeedView[] } {
+  const incidents = useFeed('incidents', regionId);
+  const conditions = useFeed('conditions', regionId);
+  return useMemo(() => {
+    const views = [incidents, conditions];
+    return { incidents: incidents.rows, segments: conditions.rows, coverage: coverageOf(views), views };
+  }, [incidents, conditions]);
+}
