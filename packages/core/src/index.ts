@@ -27,3 +27,4 @@ export * from './search';
 export * from './stretch';
 export * from './text';
 export * from './time';
+export * from './weather';

@@ -49,7 +49,7 @@ export function roadWords({ roadway, direction }: Pick<RoadEvent, 'roadway' | 'd
 }
 
 const LEADS_WITH_RELATION =
-  /^(?:(?:at|between|near|from|in|on|over|through|before|after|past|just)\b|(?:north|south|east|west) of\b|\d[\d.]*(?: to \d[\d.]*)? (?:km|miles?|mi)\b)/i;
+  /^(?:(?:at|between|near|from|in|on|over|through|before|after|past|just)\b|(?:north|south|east|west) of\b|about \d|\d[\d.]* (?:km|miles?|mi)\b)/i;
 
 /** " at Vail Pass", " between Calhan and Limon", or nothing. */
 export function placeWords(location: string): string {
