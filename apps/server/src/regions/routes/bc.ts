@@ -1,0 +1,6 @@
+import { routeKeys } from './keys';
+
+export const BC_ROUTES = routeKeys({
+  SR: `1 1A 2 3 3A 3B 4 4A 5 5A 6 7 7B 8 9 10 11 12 13 14 15 16 17 17A 18 19 19A 20 21 22 22A 23 24 26 27 28 29 30
+    31 31A 33 35 37 37A 39 41 43 49 52 77 91 91A 93 95 95A 97 97A 97B 97C 97D 99 101 113 118 395`,
+});
