@@ -107,13 +107,15 @@ export function compareRouteIds(a: string, b: string): number {
   );
 }
 
+export function routeOf(id: string, naming: RoadNaming): Route {
+  const { system, number } = splitRouteId(id);
+  return { id, label: routeLabel(system, number, naming), group: GROUPS[system] };
+}
+
 /** The maintained list joined with the route ids seen in the region's feeds. */
 export function routeList(naming: RoadNaming, seen: Iterable<string>): Route[] {
   const listed = [...naming.routes].map((key) => `${naming.regionId}:${key}`);
-  return [...new Set([...listed, ...seen])].sort(compareRouteIds).map((id) => {
-    const { system, number } = splitRouteId(id);
-    return { id, label: routeLabel(system, number, naming), group: GROUPS[system] };
-  });
+  return [...new Set([...listed, ...seen])].sort(compareRouteIds).map((id) => routeOf(id, naming));
 }
 
 const DIRECTION_WORDS: Record<Direction, string> = {

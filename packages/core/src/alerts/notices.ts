@@ -138,5 +138,5 @@ export function messageFor(
 /** A newer message with the same subject replaces an older one, in the outbox and on the phone's screen. */
 export function subjectOf(message: Message): string {
   if (message.kind === 'incident') return message.incidentId;
-  return message.kind === 'route' ? message.routeId : 'test';
+  return message.kind === 'route' ? message.subject : 'test';
 }

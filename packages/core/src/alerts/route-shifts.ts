@@ -170,8 +170,10 @@ export function routeNotice(
   const title = `${roadway}: ${lead.state.toLowerCase()}${news.length === 1 ? lead.where : ''}`;
   const { bodyWithZone, zone, ...worded } = wordedNotice(routeId, title, () => parts.join(' '), context);
   const id = `${topic}/conditions/${iso(context.now)}/${named.map((shift) => shifts.indexOf(shift)).join('.')}+${unnamed}`;
+  const urgent = lead.turn !== 'worse';
+  const subject = urgent && topic === routeId ? `${routeId}${lead.where}` : topic;
   return {
-    message: { id, kind: 'route', routeId, reason: 'conditions', ...worded, urgent: lead.turn !== 'worse' },
+    message: { id, kind: 'route', routeId, subject, reason: 'conditions', ...worded, urgent },
     bodyWithZone,
     zone,
     topic,

@@ -56,7 +56,15 @@ export function freshnessOf(sources: SourceStanding[]): Freshness | null {
   };
 }
 
-/** An id that no source knows has ended once each of them has had two complete polls since it was tracked. */
+/**
+ * An id that no source knows has ended once each of them has had two complete polls since it was tracked.
+ * This is the latest tracking time for which that holds; null while it holds for none.
+ */
+export function unknownIdsEndedBy(sources: Health[]): number | null {
+  const earliest = Math.min(...sources.map(({ priorAsOf }) => priorAsOf ?? -Infinity));
+  return Number.isFinite(earliest) ? earliest : null;
+}
+
 export function unknownIdHasEnded(trackedAt: number, sources: Health[]): boolean {
-  return sources.length > 0 && sources.every(({ priorAsOf }) => priorAsOf !== null && priorAsOf >= trackedAt);
+  return trackedAt <= (unknownIdsEndedBy(sources) ?? -Infinity);
 }

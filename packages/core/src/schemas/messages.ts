@@ -27,6 +27,8 @@ export const messageSchema = z.discriminatedUnion('kind', [
     ...messageFields,
     kind: z.literal('route'),
     routeId: z.string(),
+    /** What it replaces: a closure's news is never hidden by lesser news of the same route. */
+    subject: z.string(),
     reason: z.literal('conditions'),
   }),
   z.object({ ...messageFields, kind: z.literal('test'), reason: z.literal('test') }),
