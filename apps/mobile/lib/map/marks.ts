@@ -1,0 +1,99 @@
+import {
+  type Camera,
+  compareConditions,
+  type ConditionSegment,
+  headline,
+  type IncidentType,
+  type LatLon,
+  type Plow,
+  pointOf,
+  type RoadEvent,
+  roadWords,
+} from '@roads/core';
+import type { IconName } from '@/constants/icons';
+import { CONDITION_LOOKS, lookOfEvent, TYPE_LOOKS } from '@/constants/looks';
+import type { Hue } from '@/constants/palette';
+
+/** The layers that have pins, in order of their claim on the space. */
+export const PIN_LAYERS = ['incidents', 'conditions', 'plows', 'cameras'] as const;
+export type PinLayer = (typeof PIN_LAYERS)[number];
+
+/** How something looks on the map. */
+export interface Face {
+  layer: PinLayer;
+  icon: IconName;
+  hue: Hue;
+  /** The road itself is shut. */
+  closed?: boolean;
+  /** Degrees clockwise from north. */
+  heading?: number | null;
+}
+
+/** One row of a feed, at its place. */
+export interface Mark extends Face {
+  id: string;
+  point: LatLon;
+  label: string;
+}
+
+export const CAMERA_FACE: Face = { layer: 'cameras', icon: 'camera', hue: 'blue' };
+export const PLOW_FACE: Face = { layer: 'plows', icon: 'plow', hue: 'gray' };
+
+export function incidentFace(event: Pick<RoadEvent, 'type' | 'isFullClosure'>): Face {
+  const { icon, hue } = lookOfEvent(event);
+  return { layer: 'incidents', icon, hue, closed: event.isFullClosure };
+}
+
+function placed<Row extends { id: string }>(
+  rows: readonly Row[],
+  where: (row: Row) => LatLon | null | undefined,
+  look: (row: Row) => Face & { label: string },
+): Mark[] {
+  return rows.flatMap((row) => {
+    const point = where(row);
+    return point ? [{ id: row.id, point, ...look(row) }] : [];
+  });
+}
+
+const BY_GRAVITY = Object.keys(TYPE_LOOKS) as IncidentType[];
+const gravity = ({ isFullClosure, type }: RoadEvent): number =>
+  isFullClosure ? -1 : BY_GRAVITY.indexOf(type);
+
+/** The most serious first, since a cluster takes the look of its first member. */
+export function incidentMarks(incidents: readonly RoadEvent[]): Mark[] {
+  const ranked = [...incidents].sort((a, b) => gravity(a) - gravity(b));
+  return placed(ranked, pointOf, (event) => ({ ...incidentFace(event), label: headline(event) }));
+}
+
+/** A segment that is one point, such as a mountain pass, can't be a line. */
+export function passMarks(segments: readonly ConditionSegment[]): Mark[] {
+  const passes = segments.filter(({ polyline }) => polyline.length === 1);
+  return placed(
+    passes.sort((a, b) => compareConditions(a.condition, b.condition)),
+    ({ polyline }) => polyline[0],
+    (segment) => {
+      const { icon, hue, word } = CONDITION_LOOKS[segment.condition];
+      const label = `${word} on ${roadWords(segment)}, ${segment.name}`;
+      return { layer: 'conditions', icon, hue, closed: segment.condition === 'closed', label };
+    },
+  );
+}
+
+export function cameraMarks(cameras: readonly Camera[]): Mark[] {
+  const workingFirst = [...cameras].sort((a, b) => Number(a.disabled) - Number(b.disabled));
+  return placed(workingFirst, pointOf, ({ name, disabled }) =>
+    disabled
+      ? { ...CAMERA_FACE, icon: 'cameraOff', hue: 'gray', label: `Camera, ${name}, out of service` }
+      : { ...CAMERA_FACE, label: `Camera, ${name}` },
+  );
+}
+
+const COMPASS = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
+
+export function plowWords({ heading }: Plow): string {
+  return heading === null ? 'Snow plow' : `Snow plow heading ${COMPASS[Math.round(heading / 45) % 8]}`;
+}
+
+export function plowMarks(plows: readonly Plow[]): Mark[] {
+  return placed(plows, pointOf, (plow) => ({ ...PLOW_FACE, heading: plow.heading, label: plowWords(plow) }));
+}
