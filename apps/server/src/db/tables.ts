@@ -11,10 +11,6 @@ export interface Tables {
 
   regions: {
     id: string;
-    /** Counts changes to the region's listings. */
-    seq: Generated<number>;
-    /** Removals up to here have been forgotten. */
-    pruned_seq: Generated<number>;
     /** Real, like the rest of this row's times. */
     read_at: Generated<number>;
     wanted_at: Generated<number>;
@@ -23,6 +19,9 @@ export interface Tables {
     holder: string | null;
     lease_until: Generated<number>;
   };
+
+  /** `seq` counts changes to a feed's listings. Removals up to `pruned_seq` have been forgotten. */
+  feeds: { region: string; feed: FeedName; seq: number; pruned_seq: number };
 
   sources: {
     /** `<region>/<source>` */
@@ -55,7 +54,9 @@ export interface Tables {
   history: { event_id: string; at: string; entry: string };
 
   /** Found by a poll and not yet queued for everyone. Installs up to `progress` have been done. */
-  announcements: { id: Generated<number>; source: string; data: string; found_at: number; progress: number };
+  announcements: { id: Generated<number>; source: string;
+ /** The incident or route whose followers it may concern. */
+ audience: string; data: string; found_at: number; progress: number };
 
   installs: {
     id: Generated<number>;
@@ -78,7 +79,7 @@ export interface Tables {
   };
 
   /** Each distinct core `Listener`, stored once, so that a rule runs once for all who share it. */
-  listeners: { id: Generated<number>; hash: string; data: string };
+  listeners: { id: Generated<number>; hash: string; data: string; used_at: number };
 
   /** An install whose master switch is off has no rows here or in `tracked`. */
   subscriptions: {
@@ -94,7 +95,7 @@ export interface Tables {
     install: number;
     listener: number;
     channel: PushChannel | null;
-    /** The event's `updatedAt` as the install last saw it. */
+    /** The event's `updatedAt` as the install last saw it; empty once told that an unknown id ended. */
     seen_at: string;
     /** Set while no source knows the id. */
     unknown_since: number | null;
@@ -124,6 +125,10 @@ export interface Tables {
     /** Real: not before this. */
     due_at: number;
     attempts: number;
+    /** Empty at first. Names a push service once the row is set aside to wait for that service alone. */
+    queue: Generated<string>;
+    /** The sender that has the row, until `due_at`. */
+    holder: number | null;
   };
 }
 

@@ -16,13 +16,19 @@ export async function firstRelease(
     schema
       .createTable('regions')
       .addColumn('id', keyText, primary)
-      .addColumn('seq', 'bigint', fromZero)
-      .addColumn('pruned_seq', 'bigint', fromZero)
       .addColumn('read_at', 'bigint', fromZero)
       .addColumn('wanted_at', 'bigint', fromZero)
       .addColumn('wanted_since', 'bigint', fromZero)
       .addColumn('holder', 'text')
       .addColumn('lease_until', 'bigint', fromZero),
+
+    schema
+      .createTable('feeds')
+      .addColumn('region', keyText, required)
+      .addColumn('feed', keyText, required)
+      .addColumn('seq', 'bigint', required)
+      .addColumn('pruned_seq', 'bigint', required)
+      .addPrimaryKeyConstraint('feeds_key', ['region', 'feed']),
 
     schema
       .createTable('sources')
@@ -67,6 +73,7 @@ export async function firstRelease(
       .createTable('announcements')
       .addColumn('id', ...serial)
       .addColumn('source', keyText, required)
+      .addColumn('audience', keyText, required)
       .addColumn('data', 'text', required)
       .addColumn('found_at', 'bigint', required)
       .addColumn('progress', 'bigint', required),
@@ -90,6 +97,7 @@ export async function firstRelease(
       .createTable('listeners')
       .addColumn('id', ...serial)
       .addColumn('hash', keyText, unique)
+      .addColumn('used_at', 'bigint', required)
       .addColumn('data', 'text', required),
 
     schema
@@ -148,9 +156,11 @@ export async function firstRelease(
       .addColumn('priority', 'integer', required)
       .addColumn('due_at', 'bigint', required)
       .addColumn('attempts', 'integer', required)
+      .addColumn('queue', keyText, (column) => column.notNull().defaultTo(''))
+      .addColumn('holder', 'integer')
       .addPrimaryKeyConstraint('outbox_key', ['install', 'subject'])
       .modifyEnd(clustered),
-    schema.createIndex('outbox_due').on('outbox').columns(['channel', 'priority', 'due_at']),
+    schema.createIndex('outbox_due').on('outbox').columns(['channel', 'queue', 'priority', 'due_at']),
   ];
   for (const step of steps) await step.execute();
 }

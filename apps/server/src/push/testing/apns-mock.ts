@@ -1,0 +1,60 @@
+import { generateKeyPairSync, randomBytes } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { createSecureServer } from 'node:http2';
+import { join } from 'node:path';
+import { loopbackCertificate, startMock, verifiedJwt } from './mock';
+
+/** Writes a new .p8 key and the certificate to trust into `folder`. */
+export function appleAccount(folder: string, cert = loopbackCertificate().cert) {
+  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'prime256v1' });
+  const settings = {
+    APNS_KEY_FILE: join(folder, `${randomBytes(4).toString('hex')}.p8`),
+    APNS_KEY_ID: 'KEY1234567',
+    APNS_TEAM_ID: 'TEAM123456',
+    APNS_BUNDLE_ID: 'com.example.roads',
+    PUSH_CA_FILE: join(folder, 'ca.pem'),
+  };
+  writeFileSync(settings.APNS_KEY_FILE, privateKey.export({ type: 'pkcs8', format: 'pem' }));
+  writeFileSync(settings.PUSH_CA_FILE, cert);
+  return { publicKey, settings };
+}
+
+export const appleSays = (status: number, reason: string, more = {}) => ({
+  status,
+  body: { reason, ...more },
+});
+
+/** APNs on loopback: HTTP/2 only, over TLS, with the provider token verified. `settings` point a server at it. */
+export async function startApnsMock(folder: string) {
+  const { publicKey, settings } = appleAccount(folder);
+  const server = createSecureServer({ ...loopbackCertificate(), settings: { maxConcurrentStreams: 200 } });
+  const sessions: any[] = [];
+  server.on('session', (session) => sessions.push(session.on('error', () => undefined)));
+
+  const mock = await startMock(server, 'https', { status: 200 }, ({ method, url, headers }, body) => {
+    const [, address] = /^\/3\/device\/([\da-f]+)$/.exec(url) ?? [];
+    if (method !== 'POST') return appleSays(405, 'MethodNotAllowed');
+    if (!address) return appleSays(404, 'BadPath');
+    const token = verifiedJwt(headers.authorization?.replace(/^bearer /, ''), 'ES256', publicKey);
+    if (token?.kid !== settings.APNS_KEY_ID || token.iss !== settings.APNS_TEAM_ID)
+      return appleSays(403, 'InvalidProviderToken');
+    if (Date.now() / 1000 - token.iat > 3600) return appleSays(403, 'ExpiredProviderToken');
+    if (headers['apns-topic'] !== settings.APNS_BUNDLE_ID) return appleSays(400, 'DeviceTokenNotForTopic');
+    if (headers['apns-push-type'] !== 'alert') return appleSays(400, 'InvalidPushType');
+    if (headers['apns-collapse-id']?.length > 64) return appleSays(400, 'BadCollapseId');
+    if (body.length > 4096) return appleSays(413, 'PayloadTooLarge');
+    const payload = JSON.parse(body.toString());
+    return { address, payload, message: payload.body };
+  });
+
+  return {
+    ...mock,
+    sessions,
+    settings: { ...settings, APNS_URL: mock.origin },
+    register: (environment = 'production') => ({
+      channel: 'apns',
+      token: randomBytes(32).toString('hex'),
+      environment,
+    }),
+  };
+}
