@@ -86,3 +86,8 @@ export async function openStore(
     throw error;
   }
 }
+
+/** Runs `work` on a store whose queries commit together. */
+export function inTransaction<T>(store: Store, work: (transaction: Store) => Promise<T>): Promise<T> {
+  return store.db.transaction().execute((db) => work({ ...store, db }));
+}

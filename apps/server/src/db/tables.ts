@@ -54,9 +54,15 @@ export interface Tables {
   history: { event_id: string; at: string; entry: string };
 
   /** Found by a poll and not yet queued for everyone. Installs up to `progress` have been done. */
-  announcements: { id: Generated<number>; source: string;
- /** The incident or route whose followers it may concern. */
- audience: string; data: string; found_at: number; progress: number };
+  announcements: {
+    id: Generated<number>;
+    source: string;
+    /** The incident or route whose followers it may concern. */
+    audience: string;
+    data: string;
+    found_at: number;
+    progress: number;
+  };
 
   installs: {
     id: Generated<number>;
