@@ -60,6 +60,7 @@ const TYPE_PHRASES = (
   [
     ['chain_control', 'chains?\\b|traction'],
     ['collision', 'crash|collision|accident|roll ?over|overturn|jack ?knif'],
+    ['hazard', 'damage|leak|wrong way|abandoned'],
     ['wind_advisory', 'winds?\\b|blow ?over|high profile'],
     [
       'construction',
@@ -76,7 +77,7 @@ const TYPE_PHRASES = (
     ],
     [
       'hazard',
-      '(?:rock|mud|land)? ?slide|rock ?fall|stall|disabled|break ?down|break ?up|pothole|sinkhole|downed',
+      '(?:rock|mud|land)? ?slide|rock ?fall|stall|disabled|break ?down|break ?up|pothole|pedestrian|sinkhole|downed',
     ],
     ['weather_advisory', 'weather|winter|snow|blizzard|ice\\b|icy|fog|visibility|dust|storm'],
     ['heavy_traffic', 'congest|heavy traffic|slow traffic|traffic (?:delay|jam)|delays?\\b|back ?up'],
@@ -85,7 +86,7 @@ const TYPE_PHRASES = (
       'advisory',
       'advisory|restriction|(?:special|planned|sporting) ?event|parade|festival|gathering|race\\b|marathon',
     ],
-    ['advisory', 'general ?info|police|law enforcement|agency activity'],
+    ['advisory', 'general ?info|signal|police|law enforcement|agency activity'],
   ] satisfies [IncidentType, string][]
 ).map(([type, words]) => ({ type, pattern: new RegExp(`\\b(?:${words})`) }));
 
