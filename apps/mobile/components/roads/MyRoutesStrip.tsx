@@ -6,8 +6,7 @@ import { Chip, ChipRow, RouteShield, Text, Touchable } from '@/components/ui';
 import { COLUMN, RADIUS, SPACE } from '@/constants/layout';
 import { useTimeView } from '@/lib/clock';
 import { ranked } from '@/lib/roads/collect';
-import { onRoute, useRoadFeeds } from '@/lib/roads/feeds';
-import { routeReport } from '@/lib/roads/report';
+import { reportOn, useRoadFeeds } from '@/lib/roads/feeds';
 import { spokenSummary, summarize } from '@/lib/roads/summary';
 import { type MyRoute, useMyRoutes } from '@/lib/stores/my-routes';
 import { useSettings } from '@/lib/stores/settings';
@@ -20,13 +19,13 @@ const CARD_WIDTH = 300;
 function Cards({ routes }: { routes: MyRoute[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { incidents, segments, coverage } = useRoadFeeds();
+  const feeds = useRoadFeeds();
   const view = useTimeView();
   const room = Math.min(useWindowDimensions().width, COLUMN) - 2 * SPACE.lg;
   const width = routes.length === 1 ? room : Math.min(CARD_WIDTH, room - SPACE.xl);
   const reports = routes.map((route) => ({
     route,
-    report: routeReport(onRoute(incidents, route.id), onRoute(segments, route.id), {
+    report: reportOn(route.id, feeds, {
       stretch: route.stretch,
     }),
   }));
@@ -35,7 +34,7 @@ function Cards({ routes }: { routes: MyRoute[] }): ReactElement {
   return (
     <ChipRow label="My routes" bleed>
       {shown.map(({ route, report }) => {
-        const summary = summarize(report, coverage, view);
+        const summary = summarize(report, feeds.coverage, view);
         return (
           <Touchable
             key={route.id}

@@ -1,33 +1,35 @@
 import { formatTime, type TimeView } from '@roads/core';
-import type { FeedView } from '@/lib/feeds';
+import type { FeedView, Standing } from '@/lib/feeds';
 
-/** How far the feeds behind a route can be believed. Only with no `doubt` does silence mean anything. */
-export interface Coverage {
-  /** The oldest of them. */
-  asOf: string | undefined;
-  doubt: 'loading' | 'unavailable' | 'stale' | 'incomplete' | null;
-}
+/** Several feeds judged as one: as old as the oldest, and whole only if all are. */
+export type Coverage = Omit<FeedView, 'rows' | 'partial'>;
 
-type Judged = Pick<FeedView, 'status' | 'standing' | 'complete' | 'asOf'>;
+const WORST_FIRST: Standing[] = ['offline', 'failing', 'stale'];
 
-/** A feed that the agency doesn't publish isn't missing. */
-export function coverageOf(all: Judged[]): Coverage {
-  const feeds = all.filter(({ status }) => status !== 'unpublished');
+/** Takes each feed under the name by which to report it missing. One that isn't published isn't missing. */
+export function coverageOf(named: Record<string, Coverage>): Coverage {
+  const entries = Object.entries(named).filter(([, feed]) => feed.status !== 'unpublished');
+  const feeds = entries.map(([, feed]) => feed);
   const [asOf] = feeds.flatMap((feed) => feed.asOf ?? []).sort();
-  if (feeds.some(({ status }) => status === 'loading')) return { asOf, doubt: 'loading' };
-  if (asOf === undefined) return { asOf, doubt: 'unavailable' };
-  if (feeds.some(({ status, complete }) => status !== 'ready' || !complete))
-    return { asOf, doubt: 'incomplete' };
-  return { asOf, doubt: feeds.some(({ standing }) => standing !== 'live') ? 'stale' : null };
+  const settled = asOf === undefined ? 'unavailable' : 'ready';
+  const isLoading = feeds.some(({ status }) => status === 'loading');
+  return {
+    asOf,
+    status: isLoading ? 'loading' : settled,
+    standing: WORST_FIRST.find((standing) => feeds.some((feed) => feed.standing === standing)) ?? 'live',
+    complete: feeds.every(({ status, complete }) => complete || status === 'loading'),
+    missing: [
+      ...new Set(entries.flatMap(([name, feed]) => (feed.status === 'unavailable' ? name : feed.missing))),
+    ],
+    refreshing: feeds.some(({ refreshing }) => refreshing),
+    refresh: () => feeds.forEach((feed) => feed.refresh()),
+  };
 }
 
-/** What to say in place of "No reported problems", and beside any that are. */
-export function doubtWords({ asOf, doubt }: Coverage, view: TimeView): string {
-  if (doubt === null) return '';
-  if (doubt === 'loading') return 'Checking…';
+/** Why silence from these feeds means nothing; empty when it does mean that nothing is reported. */
+export function doubtWords({ status, asOf, complete, standing }: Coverage, view: TimeView): string {
+  if (status === 'loading') return 'Checking…';
   if (asOf === undefined) return 'Data unavailable';
-  const updated = formatTime(asOf, view);
-  return doubt === 'stale'
-    ? `May be out of date. Last updated ${updated}`
-    : `Some reports are missing. Last updated ${updated}`;
+  if (!complete) return 'Some reports are missing';
+  return standing === 'live' ? '' : `Not updated since ${formatTime(asOf, view)}`;
 }

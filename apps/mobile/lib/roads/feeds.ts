@@ -1,8 +1,9 @@
-import type { ConditionSegment, RoadEvent } from '@roads/core';
+import type { ConditionSegment, RoadEvent, RouteOptions } from '@roads/core';
 import { useMemo } from 'react';
-import { type FeedView, useFeed } from '@/lib/feeds';
+import { useFeed } from '@/lib/feeds';
 import { collect } from './collect';
 import { type Coverage, coverageOf } from './coverage';
+import { type RouteReport, routeReport } from './report';
 
 const NONE: never[] = [];
 const indexes = new WeakMap<object, Map<string | null, unknown[]>>();
@@ -23,11 +24,15 @@ export interface RoadFeeds {
 }
 
 /** Planned work that is in effect is among the incidents, so these two feeds tell all of now. */
-export function useRoadFeeds(regionId?: string): RoadFeeds & { views: FeedView[] } {
+export function useRoadFeeds(regionId?: string): RoadFeeds {
   const incidents = useFeed('incidents', regionId);
   const conditions = useFeed('conditions', regionId);
   return useMemo(() => {
-    const views = [incidents, conditions];
-    return { incidents: incidents.rows, segments: conditions.rows, coverage: coverageOf(views), views };
+    const coverage = coverageOf({ incidents, 'road conditions': conditions });
+    return { incidents: incidents.rows, segments: conditions.rows, coverage };
   }, [incidents, conditions]);
+}
+
+export function reportOn(routeId: string, feeds: RoadFeeds, options: RouteOptions): RouteReport {
+  return routeReport(onRoute(feeds.incidents, routeId), onRoute(feeds.segments, routeId), options);
 }

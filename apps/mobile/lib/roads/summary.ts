@@ -1,4 +1,5 @@
 import {
+  asSentence,
   capitalise,
   compareConditions,
   CONDITION_WORDS,
@@ -21,6 +22,8 @@ export interface RouteSummary {
   look: Look | null;
   /** Why the line may not be the whole story, where the line doesn't say so itself. */
   caveat: string;
+  /** What a car needs, one sentence for each rule in force. */
+  carNeeds: string[];
 }
 
 const NAMED_CLOSURES = 2;
@@ -52,10 +55,9 @@ function closedWords(closures: Post[]): string {
   return `closed ${[...parts, parts.length > 0 ? `and ${last}` : last].join(', ')}`;
 }
 
-/** Each different rule once, with every report of it. */
+/** Each different rule once, with every report of it. A rule for all vehicles is under `cars`. */
 export function chainRules(chains: ChainPost[], who: 'cars' | 'trucks'): Some<ChainPost>[] {
-  const exempt = who === 'cars' ? 'commercial' : 'passenger';
-  const binding = chains.filter(({ vehicles }) => vehicles !== exempt);
+  const binding = chains.filter(({ vehicles }) => (vehicles === 'commercial') === (who === 'trucks'));
   return [...collect(binding, ({ level, requirement }) => `${level} ${requirement}`.toLowerCase()).values()];
 }
 
@@ -107,13 +109,14 @@ export function summarize(report: RouteReport, coverage: Coverage, view: TimeVie
   const doubt = doubtWords(coverage, view);
   if (found[0]) {
     const line = capitalise(found.map(([words]) => words).join(' · '));
-    return { line, look: found[0][1], caveat: coverage.doubt === 'loading' ? '' : doubt };
+    const carNeeds = chainRules(report.chains, 'cars').map(([{ level, requirement }]) =>
+      [level, requirement].filter(Boolean).join(': '),
+    );
+    return { line, carNeeds, look: found[0][1], caveat: coverage.status === 'loading' ? '' : doubt };
   }
   const clear =
-    coverage.doubt === null &&
-    coverage.asOf &&
-    `No reported problems as of ${formatTime(coverage.asOf, view)}`;
-  return { line: clear || doubt, look: null, caveat: '' };
+    doubt === '' && coverage.asOf && `No reported problems as of ${formatTime(coverage.asOf, view)}`;
+  return { line: clear || doubt, look: null, caveat: '', carNeeds: [] };
 }
 
 export const stretchWords = ({ from, to }: Stretch): string => `${from.name} to ${to.name}`;
@@ -124,5 +127,8 @@ export function spokenSummary(
   summary: RouteSummary,
 ): string {
   const name = route.stretch ? `${route.label}, ${stretchWords(route.stretch)}` : route.label;
-  return [name, summary.line.replaceAll(' · ', ', '), summary.caveat].filter(Boolean).join('. ');
+  return [name, summary.line.replaceAll(' · ', ', '), ...summary.carNeeds, summary.caveat]
+    .filter(Boolean)
+    .map(asSentence)
+    .join(' ');
 }

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { RoadsTab } from '@/components/roads/RoadsTab';
+
+export default function RoadsScreen(): ReactElement {
+  return <RoadsTab />;
+}
