@@ -128,5 +128,6 @@ export function makeBaseMap(outDir: string): void {
     writeFileSync(join(folder, `${name}.json`), JSON.stringify(content));
   mkdirSync(folder, { recursive: true });
   write(CONTINENT_FILE, continent(sources));
-  for (const region of [...REGION_ROWS, SAMPLE_REGION_INFO]) write(region.id, regionMap(sources, region));
+  const regions = [...REGION_ROWS, SAMPLE_REGION_INFO, { ...SAMPLE_REGION_INFO, id: 'standin' }];
+  for (const region of regions) write(region.id, regionMap(sources, region));
 }

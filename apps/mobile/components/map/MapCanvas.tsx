@@ -1,5 +1,5 @@
 import type { Bounds, LatLon, RadarFrame } from '@roads/core';
-import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, {
   type LatLng,
@@ -24,6 +24,7 @@ import { PinFace, TravelerDot } from './PinFace';
 const MIDDLE = { x: 0.5, y: 0.5 };
 const GLIDE = 400;
 const SETTLES_IN = 500;
+const SAME_TAP = 400;
 
 const coordinateOf = ([latitude, longitude]: LatLon): LatLng => ({ latitude, longitude });
 
@@ -124,6 +125,17 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     if (ready) map.current?.animateToRegion(regionAround(frame), glide);
   }, [frame, glide, ready]);
 
+  // Apple's map reports a tap on a line as a tap on the ground as well.
+  const lineTappedAt = useRef(0);
+  const onLine = handlers?.onLine;
+  const pressLine = useCallback(
+    (id: string) => {
+      lineTappedAt.current = Date.now();
+      onLine?.(id);
+    },
+    [onLine],
+  );
+
   return (
     <MapView
       ref={map}
@@ -145,6 +157,10 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
       onMapReady={() => setReady(true)}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press' && Date.now() - lineTappedAt.current > SAME_TAP)
+          handlers?.onGround();
+      }}
       onRegionChangeComplete={(region) => handlers?.onViewport(viewportOf(boundsOf(region), width))}
     >
       {radar && <Radar frame={radar} />}
@@ -153,7 +169,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
           key={line.id}
           line={line}
           chosen={keyOf({ layer: 'conditions', id: line.id }) === chosen}
-          onPress={handlers?.onLine}
+          onPress={pressLine}
         />
       ))}
       {scene.pins.map((pin) => (

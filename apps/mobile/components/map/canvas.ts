@@ -24,4 +24,5 @@ export interface MapHandlers {
   onViewport: (viewport: Viewport) => void;
   onPin: (pin: Pin) => void;
   onLine: (segmentId: string) => void;
+  onGround: () => void;
 }

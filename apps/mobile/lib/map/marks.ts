@@ -34,6 +34,8 @@ export interface Mark extends Face {
   id: string;
   point: LatLon;
   label: string;
+  /** Tells apart those that share a spot and a label. */
+  detail?: string;
 }
 
 export const CAMERA_FACE: Face = { layer: 'cameras', icon: 'camera', hue: 'blue' };
@@ -47,7 +49,7 @@ export function incidentFace(event: Pick<RoadEvent, 'type' | 'isFullClosure'>): 
 function placed<Row extends { id: string }>(
   rows: readonly Row[],
   where: (row: Row) => LatLon | null | undefined,
-  look: (row: Row) => Face & { label: string },
+  look: (row: Row) => Omit<Mark, 'id' | 'point'>,
 ): Mark[] {
   return rows.flatMap((row) => {
     const point = where(row);
@@ -62,7 +64,11 @@ const gravity = ({ isFullClosure, type }: RoadEvent): number =>
 /** The most serious first, since a cluster takes the look of its first member. */
 export function incidentMarks(incidents: readonly RoadEvent[]): Mark[] {
   const ranked = [...incidents].sort((a, b) => gravity(a) - gravity(b));
-  return placed(ranked, pointOf, (event) => ({ ...incidentFace(event), label: headline(event) }));
+  return placed(ranked, pointOf, (event) => ({
+    ...incidentFace(event),
+    label: headline(event),
+    detail: event.lanesAffected ?? undefined,
+  }));
 }
 
 /** A segment that is one point, such as a mountain pass, can't be a line. */

@@ -64,6 +64,7 @@ export function LeafletMap(props: MapCanvasProps): ReactElement {
       animate,
     });
   });
+  const pressGround = useEffectEvent(() => handlers?.onGround());
   const report = useEffectEvent((target: L.Map) => {
     const viewport = viewportIn(target);
     setShown({ map: target, viewport });
@@ -73,7 +74,7 @@ export function LeafletMap(props: MapCanvasProps): ReactElement {
   useEffect(() => {
     const box = element.current as HTMLDivElement;
     const created = createMap(box, interactive, animated && interactive);
-    created.on('moveend', () => report(created));
+    created.on('moveend', () => report(created)).on('click', () => pressGround());
     let placed = false;
     // A map on a hidden tab has no size, and can't be framed until it has one.
     const watcher = new ResizeObserver(() => {
@@ -111,7 +112,7 @@ export function LeafletMap(props: MapCanvasProps): ReactElement {
       {shown && (
         <LeafletContext value={shown.map}>
           <BaseMap regionId={regionId} viewport={shown.viewport} pins={scene.pins} />
-          {radar && <Radar frame={radar} top={covered?.top ?? 0} />}
+          {radar && <Radar frame={radar} />}
           <RoadLines lines={scene.lines} chosen={chosen} onPress={handlers?.onLine} />
           {scene.pins.map((pin) => {
             const { layer, icon, hue, closed, heading, count } = pin;

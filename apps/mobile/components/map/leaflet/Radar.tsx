@@ -3,12 +3,12 @@ import L from 'leaflet';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui';
-import { COLUMN, SPACE } from '@/constants/layout';
+import { COLUMN, SPACE, TARGET } from '@/constants/layout';
 import { echoFill, RADAR_OPACITY } from '@/lib/map/paints';
 import { useLayer } from './context';
 import { tileLayer } from './tile-layer';
 
-export function Radar({ frame, top }: { frame: RadarFrame; top: number }): ReactElement | null {
+export function Radar({ frame }: { frame: RadarFrame }): ReactElement | null {
   const [failed, setFailed] = useState<RadarFrame | null>(null);
   useLayer(
     useCallback(() => {
@@ -29,7 +29,7 @@ export function Radar({ frame, top }: { frame: RadarFrame; top: number }): React
   );
   if (failed !== frame) return null;
   return (
-    <View style={[styles.notice, { top: top + SPACE.sm }]}>
+    <View style={styles.notice}>
       <Notice icon="radar" title="Radar didn't load" message="A clear map doesn't mean a clear sky." />
     </View>
   );
@@ -39,7 +39,8 @@ const styles = StyleSheet.create({
   notice: {
     position: 'absolute',
     left: SPACE.lg,
-    right: SPACE.lg,
+    right: TARGET + SPACE.xl,
+    bottom: SPACE.xl,
     maxWidth: COLUMN / 2,
     pointerEvents: 'none',
   },

@@ -29,7 +29,8 @@ export function RoadLines({ lines, chosen, onPress }: Props): null {
     }
     for (const line of lines) {
       const path =
-        drawn.get(line) ?? L.polyline(line.polyline, { renderer }).on('click', () => press(line.id));
+        drawn.get(line) ??
+        L.polyline(line.polyline, { renderer, bubblingMouseEvents: false }).on('click', () => press(line.id));
       drawn.set(line, path);
       const weight = keyOf({ layer: 'conditions', id: line.id }) === chosen ? CHOSEN_WIDTH : line.width;
       const color = colors[line.hue];
