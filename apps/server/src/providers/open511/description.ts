@@ -15,9 +15,9 @@ export interface Description {
   facts: string;
 }
 
-/** These move on every restamp. A text cut short can end partway through one. */
-const STAMP_SENTENCES = /(?:Next update time|Last update[d:])[^.]{0,60}(?:\.|$)/gi;
-const CUT_SHORT = /^\[Truncated\] (.*?)[^.]{0,60}$/;
+/** These move on every restamp. */
+const STAMP_SENTENCES = /(?:Next update time|Last update[d:])[^.]{0,60}\./gi;
+const CUT_MARK = '[Truncated] ';
 const OWN_ID = /\([A-Z]+-\d+\)$/;
 
 const ROAD_SENTENCES = [
@@ -28,7 +28,7 @@ const ROAD_SENTENCES = [
 /** A place's name can hold a full stop, so a clause that ends in a length is tried first. */
 const PLACE_CLAUSES = [
   /^([^.]{1,80})\.?? (between .{1,160}?)( for [\d.]+ km)(?: \((.{1,160}?)\))?\.(?: |$)/i,
-  /^([^.]{1,80}?)\.? ((?:between|at) (?:[^.]|\.(?! )){1,160}?)()(?: \(([^()]{1,160})\))?\.(?: |$)/i,
+  /^([^.]{1,80}?)\.? ((?:between|at) (?:[^.]|\.(?! )|(?<=\b(?:Mt|Ft|No))\.){1,160}?)()(?: \(([^()]{1,160})\))?(?<!\b(?:Mt|Ft|No))\.(?: |$)/i,
 ];
 
 function firstMatch(patterns: RegExp[], text: string): string[] {
@@ -61,10 +61,22 @@ function statedPlace(road: EventRow['roads'][number] | undefined): string {
 
 const SHOUTED_RUN = /\b[A-Z\d]*[A-Z]{4}(?: [A-Z\d]+\b){1,20}|\b[A-Z\d]{1,3} [A-Z]{5,}\b/g;
 
+/**
+ * DriveBC cuts a text at 500 characters. The unfinished sentence stays, unless it is the last-updated
+ * stamp or a next-update one that has lost its time.
+ */
+function mended(text: string): string {
+  if (!text.startsWith(CUT_MARK)) return text;
+  const whole = text.slice(CUT_MARK.length);
+  if (whole.endsWith('.')) return whole;
+  const tail = whole.slice(whole.lastIndexOf('. ') + 2);
+  const begins = (words: string): boolean => tail.startsWith(words) || words.startsWith(tail);
+  const saysNothing = begins('Last updated') || (begins('Next update time') && !/\d [AP]M/.test(tail));
+  return saysNothing ? whole.slice(0, -tail.length) : `${whole.replace(/(?<=\d [AP]M) [A-Z]{1,3}$/, '')}…`;
+}
+
 export function describe({ id, description, roads: [stated] }: EventRow): Description {
-  const whole = tidy(
-    plainText(description).replace(OWN_ID, '').replace(STAMP_SENTENCES, '').replace(CUT_SHORT, '$1'),
-  );
+  const whole = tidy(mended(plainText(description)).replace(OWN_ID, '').replace(STAMP_SENTENCES, ''));
   const leadsWithRoad = id.startsWith('DBC') || (stated?.name != null && whole.startsWith(stated.name));
   const [roadSentence = '', road = ''] = leadsWithRoad ? firstMatch(ROAD_SENTENCES, whole) : [];
   const body = whole.slice(roadSentence.length).replace(SHOUTED_RUN, unshout);
