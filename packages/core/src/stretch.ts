@@ -19,11 +19,23 @@ export function eventSpan(event: RoadEvent): Span {
   };
 }
 
+/** A line that an agency joined from parts can start halfway along, so its outermost points count too. */
 export function segmentSpan({ startMile, endMile, polyline }: ConditionSegment): Span {
-  return {
-    miles: known([startMile, endMile]),
-    points: known([polyline[0], polyline[polyline.length >> 1], polyline.at(-1)]),
-  };
+  const outermost = (axis: 0 | 1, sign: number): LatLon | undefined =>
+    polyline.reduce(
+      (far, point) => (far && sign * far[axis] >= sign * point[axis] ? far : point),
+      polyline[0],
+    );
+  const marks = [
+    polyline[0],
+    polyline[polyline.length >> 1],
+    polyline.at(-1),
+    outermost(0, 1),
+    outermost(0, -1),
+    outermost(1, 1),
+    outermost(1, -1),
+  ];
+  return { miles: known([startMile, endMile]), points: [...new Set(known(marks))] };
 }
 
 /** A crash just past the end of a stretch still backs up into it. */
