@@ -41,9 +41,9 @@ describe('weekly rules', () => {
 
   it('name a start still to come, other hours and the dates skipped', () => {
     const rules = [
+      { days: [5], start: '07:00', end: '12:00' },
       { days: [1, 2], start: '07:00', end: '17:00' },
       { days: [3, 4], start: '07:00', end: '17:00' },
-      { days: [5], start: '07:00', end: '12:00' },
     ];
     expect(say([weekly(rules, at('11-14T00:00'), null, ['2027-01-01', '2026-07-04'])])).toBe(
       'Mon to Thu 7 AM to 5 PM; Fridays 7 AM to noon, from Nov 16, except Jan 1, 2027',
@@ -72,6 +72,7 @@ describe('windows', () => {
     [[span('10-01T07:00', '11-20T17:00')], 'Until Fri, Nov 20, 5 PM'],
     [[span('11-13T21:00', '11-16T05:00')], 'From Fri, Nov 13, 9 PM until Mon, Nov 16, 5 AM'],
     [[span('11-08T21:00', null)], 'Since yesterday 9 PM, with no end given'],
+    [[span('10-01T07:00', '12-20T17:00')], 'Until Dec 20, 5 PM'],
     [daytime(6), 'Past its planned end of Nov 6, 5:00 PM'],
   ])('list %# reads as a person would say it', (windows, words) => {
     expect(say([inWindows(windows)])).toBe(words);

@@ -2,6 +2,7 @@ import { type Shift, shiftsFrom, type Timing } from './schedule';
 import type { Schedule } from './schemas/events';
 import { capitalise } from './text';
 import {
+  DAY,
   dayNumber,
   formatDay,
   formatTime,
@@ -21,6 +22,8 @@ const DAY_MINUTES = 24 * 60;
 const EVENING = 17 * 60;
 /** More dates than this are counted, not named. */
 const NAMED_DATES = 3;
+/** Further off than this, a date's weekday is no help. */
+const NEAR = 14 * DAY;
 
 /** Minutes after the midnight that starts a shift's first day, so an overnight `to` is past 1440. */
 interface Hours {
@@ -91,7 +94,8 @@ function dayWords(ms: number, night: boolean, view: TimeView): string {
   const day = dayNumber(ms, view.zone);
   const names = night ? ['last night', 'tonight', 'tomorrow night'] : ['yesterday', 'today', 'tomorrow'];
   const name = names[day - dayNumber(view.now, view.zone) + 1];
-  return name ?? `${shortDay(weekdayOf(day))}, ${dateWords(day, view)},`;
+  const weekday = Math.abs(ms - view.now) <= NEAR ? `${shortDay(weekdayOf(day))}, ` : '';
+  return name ?? `${weekday}${dateWords(day, view)},`;
 }
 
 function momentWords(ms: number, view: TimeView): string {
@@ -173,7 +177,8 @@ function weeklyWords(
   const [next, after] = shiftsFrom(event, view.now, view.zone);
   if (!next || !after) return next ? [shiftWords(next, view)] : [];
   const byHours = new Map<string, { hours: Hours; days: number[] }>();
-  for (const { days, start, end } of schedule.rules.filter((rule) => rule.days.length > 0)) {
+  const inUse = schedule.rules.filter(({ days }) => days.length > 0);
+  for (const { days, start, end } of inUse.sort((a, b) => Math.min(...a.days) - Math.min(...b.days))) {
     const hours = { from: minutesOf(start), to: minutesOf(end) + (end <= start ? DAY_MINUTES : 0) };
     byHours.set(start + end, { hours, days: [...(byHours.get(start + end)?.days ?? []), ...days] });
   }
