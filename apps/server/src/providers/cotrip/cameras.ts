@@ -14,6 +14,7 @@ import {
 import { z } from 'zod';
 import { type Poll, type Site, textOf, UpstreamError } from '../provider';
 import { ifReadable, imageAddress, maybeNumber, maybeText } from '../shared/fields';
+import { imageName } from '../shared/images';
 
 /** COtrip's keyed API has no cameras. This is the list behind its website, and needs no key. */
 const CATALOGUE = 'https://cotg.carsprogram.org/cameras_v1/api/cameras';
@@ -59,10 +60,9 @@ function readCamera(row: unknown, site: Site): Report[] | Skip {
     const road = [location?.routeId, namedRoad, label]
       .map((text) => parseRoad(text, site.naming))
       .find(({ routeId }) => routeId);
-    // A view has no id, and its place in the list can change. Its picture's file name doesn't.
-    const file = new URL(imageUrl).pathname.replace(/^.*\/|\.[^/]*$/g, '');
     return cameraReport({
-      id: `${site.id}:${id}-${file}`,
+      // A view has no id, and its place in the list can change.
+      id: `${site.id}:${id}-${imageName(imageUrl)}`,
       name: place ? `${road?.roadway ?? namedRoad} ${place}` : label,
       roadway: road?.roadway ?? namedRoad ?? '',
       routeId: road?.routeId ?? null,

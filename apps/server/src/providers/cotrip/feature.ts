@@ -1,13 +1,22 @@
-import { type LatLon, looseId, looseNumber } from '@roads/core';
+import { type LatLon, looseId } from '@roads/core';
 import { z } from 'zod';
 import type { Site } from '../provider';
 
-const lonLat = z.tuple([looseNumber, looseNumber], z.unknown()).transform(([lon, lat]): LatLon => [lat, lon]);
+/** Read without a schema, since the conditions hold some 200,000 points. */
+function pointsIn(coordinates: unknown[]): LatLon[] {
+  const pairs = Array.isArray(coordinates[0]) ? coordinates : [coordinates];
+  return pairs
+    .filter((pair) => Array.isArray(pair) && pair.length > 1)
+    .map((pair) => {
+      const [lon, lat] = pair as unknown[];
+      return [Number(lat), Number(lon)];
+    });
+}
 
 /** The points of a Point, MultiPoint or LineString. None when the geometry is empty or unreadable. */
 export const pointsSchema = z
-  .object({ coordinates: z.union([z.array(lonLat), lonLat.transform((point) => [point])]) })
-  .transform(({ coordinates }) => coordinates)
+  .object({ coordinates: z.array(z.unknown()) })
+  .transform(({ coordinates }) => pointsIn(coordinates))
   .catch([]);
 
 const identified = z.object({ properties: z.object({ id: looseId }) });

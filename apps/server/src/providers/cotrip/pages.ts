@@ -1,4 +1,4 @@
-import { type Reading, readRows, type RowReader } from '@roads/core';
+import { joinReadings, type Reading, readRows, type RowReader } from '@roads/core';
 import { z } from 'zod';
 import { type Answer, jsonOf, type Poll, type Site, UpstreamError } from '../provider';
 
@@ -16,19 +16,6 @@ function nextOffset({ headers }: Answer, rowCount: number): string | null {
     throw new UpstreamError('A full page came with no next-offset header, so the rest is lost');
   }
   return offset === '' || offset.toLowerCase() === 'none' ? null : offset;
-}
-
-function joined(pages: Reading[]): Reading {
-  const skipped: Reading['skipped'] = {};
-  for (const [why, count] of pages.flatMap((page) => Object.entries(page.skipped))) {
-    skipped[why] = (skipped[why] ?? 0) + count;
-  }
-  return {
-    rowCount: pages.reduce((sum, { rowCount }) => sum + rowCount, 0),
-    reports: pages.flatMap(({ reports }) => reports),
-    broken: pages.flatMap(({ broken }) => broken),
-    skipped,
-  };
 }
 
 /** Every page of a feed, or a failure: the incidents of a lost page would look ended. */
@@ -49,7 +36,7 @@ export async function readPages(
       return { reading: readRows(rows, reader), next: nextOffset(answer, rows.length) };
     });
     pages.push(reading);
-    if (next === null) return joined(pages);
+    if (next === null) return joinReadings(pages);
     if (offsets.has(next)) throw new UpstreamError('The pages run in a circle');
     offsets.add(next);
     query.set('offset', next);

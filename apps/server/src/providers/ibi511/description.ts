@@ -1,4 +1,4 @@
-import { asSentence, capitalise, parseRoad, type RoadNaming, sameWords, tidy } from '@roads/core';
+import { asSentence, capitalise, parseRoad, placeWords, type RoadNaming, sameWords, tidy } from '@roads/core';
 import { unshout } from '../shared/prose';
 import { withLocalNames } from './road-names';
 
@@ -7,7 +7,7 @@ export interface Told {
   /** "Bridge Repair", "Crash on the right shoulder". Empty when the text isn't in a form we know. */
   what: string;
   location: string;
-  /** Without the road and the place, which have fields of their own. */
+  /** Without the road and the cross streets, which have fields of their own. */
   text: string;
   miles: number[];
   onRamp: boolean;
@@ -25,7 +25,7 @@ const MILEPOST = / ?\(MP (\d+(?:\.\d+)?)\)/g;
 const STRUCTURE_CODE = / #\d+(?:\.\d+)?| (?!US|SR)(?:[A-HJ-Z]\d{3}|[A-Z]{2}\d\d)\b| \(Closed [^()]*\)/g;
 const RAMP_CLOSED = /\bramps? (?:(?:to|from) [^.]{1,60} )?(?:is |are |will be )?clos/i;
 
-function placeWords(place: string): string {
+function locationOf(place: string): string {
   const text = tidy(place.replace(MILEPOST, '').replace(STRUCTURE_CODE, ''))
     .replace(
       /\b(\d+) m (?=Beyond|Before|\w+ of)/g,
@@ -54,10 +54,15 @@ function fromEditor(text: string, roadName: string): Told | null {
     .replace(/(?<=[^.]) (?=Activities:|\w+ Restriction:)/g, '. ')
     .replace('Activities: ', '');
   const onRamp = lead.startsWith(' on ramp from');
+  const location = onRamp ? tidy(`the ramp ${locationOf(place)}`) : locationOf(place);
+  // "Bridge Repair" goes on to say which bridge.
+  const isAtStructure = place.search(STRUCTURE_CODE) >= 0 && !location.startsWith('between');
   return {
     what,
-    location: onRamp ? tidy(`the ramp ${placeWords(place)}`) : placeWords(place),
-    text: tidy(`${asSentence(what)} ${asSentence(capitalise(rest))}`),
+    location,
+    text: tidy(
+      `${asSentence(what + (isAtStructure ? placeWords(location) : ''))} ${asSentence(capitalise(rest))}`,
+    ),
     miles: onRamp ? [] : [...place.matchAll(MILEPOST)].map(([, mile]) => Number(mile)),
     onRamp: onRamp || RAMP_CLOSED.test(what),
   };
