@@ -16,6 +16,10 @@ describe('plainText', () => {
     [null, ''],
   ])('reads %j', (text, plain) => expect(plainText(text)).toBe(plain));
 
+  it('survives thousands of unclosed tags', () => {
+    expect(plainText(`Closed${'<b>'.repeat(5000)}`)).toMatch(/^Closed/);
+  });
+
   it('lets no address or phone number through, whatever surrounds it', () => {
     const contact = fc.constantFrom('crew@example.com', '970-555-0142', '(970) 555-0142', '+1 970.555.0142');
     fc.assert(

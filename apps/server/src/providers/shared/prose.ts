@@ -6,6 +6,8 @@ const MARKUP = /<\/?[a-z][^<>]*>|&(?:[a-z]+|#x?[\da-f]+);/i;
 
 const fromHtml = compile({
   wordwrap: false,
+  // Unclosed tags nest, and enough of them would overflow the stack.
+  limits: { maxDepth: 100 },
   selectors: [
     { selector: 'a', options: { ignoreHref: true } },
     { selector: 'img', format: 'skip' },
