@@ -1,4 +1,4 @@
-import { PUSH_CHANNELS, type PushChannel } from '@roads/core';
+import { type Notice, PUSH_CHANNELS, type PushChannel } from '@roads/core';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Store } from './store';
 
@@ -172,13 +172,9 @@ export async function recipientsAmong(
   return rows.filter((row) => row.listener !== null);
 }
 
-/** The JSON of notices or listeners, neither of which changes once stored. */
-export function storedData(
-  { db, engine }: Store,
-  table: 'notices' | 'listeners',
-  ids: number[],
-): Promise<{ id: number; data: string }[]> {
-  return db.selectFrom(table).select(['id', 'data']).where(engine.oneOf('id', ids)).execute();
+export async function readNotices({ db, engine }: Store, ids: number[]): Promise<Map<number, Notice>> {
+  const rows = await db.selectFrom('notices').select(['id', 'data']).where(engine.oneOf('id', ids)).execute();
+  return new Map(rows.map(({ id, data }) => [id, JSON.parse(data) as Notice]));
 }
 
 export interface Rejection {

@@ -1,21 +1,21 @@
-import { createPrivateKey } from 'node:crypto';
-import apn, { type Notification, type Provider, type ResponseFailure } from '@parse/node-apn';
-import type { Message } from '@roads/core';
+import { createPrivateKey, type KeyObject, sign } from 'node:crypto';
+import type { SecureContext } from 'node:tls';
+import { type Message, MINUTE } from '@roads/core';
 import {
   type Channel,
   collapseIdOf,
   type Outcome,
   payloadWithin,
   type RegistrationOn,
-  REQUEST_TIMEOUT,
+  reasonCode,
   SENT,
-  unanswered,
 } from './channel';
+import { Http2Client } from './http2-client';
 import { type PushSettings, readSettingFile } from './settings';
 
-type Environment = RegistrationOn<'apns'>['environment'];
-
 const PAYLOAD_BYTES = 4096;
+/** Apple refuses a provider token that is an hour old, or renewed within 20 minutes on one connection. */
+const TOKEN_REUSE = 45 * MINUTE;
 const KEY_SETTINGS = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'] as const;
 
 /** Also what a wrong environment or bundle id looks like. */
@@ -23,19 +23,15 @@ const BAD_TOKEN = ['BadDeviceToken', 'DeviceTokenNotForTopic'];
 const BAD_TOPIC = ['BadTopic', 'MissingTopic', 'TopicDisallowed'];
 const SPENT_CONNECTION = ['IdleTimeout', 'Shutdown', 'UnrelatedKeyIdInToken'];
 
-/** The library reports an expired provider token as an error, and other refusals as a response. */
-function codeOf({ status, response, error }: ResponseFailure): string {
-  return response?.reason ?? (status === 403 ? error?.message : undefined) ?? '';
-}
-
-function outcomeOf(failure: ResponseFailure): Outcome {
-  const { status, response, error } = failure;
-  if (typeof status !== 'number')
-    return unanswered((error?.cause as (() => unknown) | undefined)?.call(error) ?? {});
-  const code = codeOf(failure);
+function outcomeOf(status: number, code: string, body: string): Outcome {
   const reason = `${status} ${code}`.trim();
-  if (status === 410)
-    return { result: 'rejected', reason, deadSince: Number(response?.timestamp) || undefined };
+  if (status === 410) {
+    return {
+      result: 'rejected',
+      reason,
+      deadSince: Number(/"timestamp"\s*:\s*(\d+)/.exec(body)?.[1]) || undefined,
+    };
+  }
   if (BAD_TOKEN.includes(code)) return { result: 'doubted', reason };
   if (SPENT_CONNECTION.includes(code)) return { result: 'retry', reason, firstWait: 1000 };
   if (status === 403 || BAD_TOPIC.includes(code)) return { result: 'refused', reason, certain: true };
@@ -43,7 +39,7 @@ function outcomeOf(failure: ResponseFailure): Outcome {
   return { result: 'failed', reason };
 }
 
-function payloadOf(message: Message): object {
+export function apnsPayload(message: Message): object {
   const aps = {
     alert: { title: message.title, body: message.body },
     sound: 'default',
@@ -54,16 +50,32 @@ function payloadOf(message: Message): object {
   return { aps, body: message };
 }
 
-function signingKey(pem: string): string {
-  if (createPrivateKey(pem).asymmetricKeyDetails?.namedCurve !== 'prime256v1')
-    throw new Error('Not a P-256 key');
-  return pem;
+function signingKey(pem: string): KeyObject {
+  const key = createPrivateKey(pem);
+  if (key.asymmetricKeyDetails?.namedCurve !== 'prime256v1') throw new Error('Not a P-256 key');
+  return key;
+}
+
+function providerToken(
+  key: KeyObject,
+  kid: string,
+  iss: string,
+): { authorization: string; signedAt: number } {
+  const signedAt = Date.now();
+  const signed = [
+    { alg: 'ES256', kid },
+    { iss, iat: Math.floor(signedAt / 1000) },
+  ]
+    .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
+    .join('.');
+  const signature = sign('sha256', Buffer.from(signed), { key, dsaEncoding: 'ieee-p1363' });
+  return { authorization: `bearer ${signed}.${signature.toString('base64url')}`, signedAt };
 }
 
 /** Null when the operator gave no key. */
 export function apnsChannel(
   settings: PushSettings,
-  ca: string[] | undefined,
+  trust: SecureContext,
 ): Channel<RegistrationOn<'apns'>> | null {
   const {
     APNS_KEY_FILE: keyFile,
@@ -77,75 +89,45 @@ export function apnsChannel(
     throw new Error(`Pushes to iOS also need ${missing.join(', ')}.`);
   }
   const key = readSettingFile('APNS_KEY_FILE', keyFile, 'the .p8 key from Apple', signingKey);
-  const signer = { key, keyId, teamId };
-  const origins: Record<Environment, URL> = {
-    production: new URL(settings.APNS_URL ?? 'https://api.push.apple.com'),
-    development: new URL(
+  const clients = {
+    production: new Http2Client(settings.APNS_URL ?? 'https://api.push.apple.com', trust),
+    development: new Http2Client(
       settings.APNS_SANDBOX_URL ?? settings.APNS_URL ?? 'https://api.sandbox.push.apple.com',
+      trust,
     ),
   };
-  const connections = new Map<Environment, Provider>();
-
-  function connectionTo(environment: Environment): Provider {
-    const { hostname, port } = origins[environment];
-    const connection =
-      connections.get(environment) ??
-      new apn.Provider({
-        token: signer,
-        address: hostname,
-        port: Number(port || 443),
-        // The library takes an undefined `ca` for a certificate.
-        ...(ca && { ca }),
-        requestTimeout: REQUEST_TIMEOUT,
-        // The library would retry at once; the outbox decides when.
-        connectionRetryLimit: 0,
-      });
-    connections.set(environment, connection);
-    return connection;
-  }
-
-  async function attempt(
-    notification: Notification,
-    { token, environment }: RegistrationOn<'apns'>,
-  ): Promise<ResponseFailure | undefined> {
-    const connection = connectionTo(environment);
-    const [failure] = (await connection.send(notification, token)).failed;
-    // The library keeps a connection that has gone silent, or that Apple is done with.
-    const spent =
-      failure &&
-      (failure.error?.message === 'apn write timeout' || SPENT_CONNECTION.includes(codeOf(failure)));
-    if (spent && connections.get(environment) === connection) {
-      connections.delete(environment);
-      void connection.shutdown();
-    }
-    return failure;
-  }
+  const newToken = (): ReturnType<typeof providerToken> => providerToken(key, keyId, teamId);
+  let current = newToken();
 
   return {
     name: 'apns',
     mostInFlight: 500,
     serviceOf: ({ environment }) => environment,
     pack(message, expiresAt) {
-      const notification = new apn.Notification({
-        topic,
-        pushType: 'alert',
-        expiry: Math.ceil(expiresAt / 1000),
-        collapseId: collapseIdOf(message),
-        rawPayload: payloadWithin(PAYLOAD_BYTES, message, payloadOf),
-      });
-      return {
-        async send(registration) {
-          let failure = await attempt(notification, registration);
-          // By now the library has signed a new token.
-          if (failure && codeOf(failure) === 'ExpiredProviderToken')
-            failure = await attempt(notification, registration);
-          return failure ? outcomeOf(failure) : SENT;
-        },
+      const payload = Buffer.from(JSON.stringify(payloadWithin(PAYLOAD_BYTES, message, apnsPayload)));
+      const headers = {
+        'apns-topic': topic,
+        'apns-push-type': 'alert',
+        'apns-priority': 10,
+        'apns-expiration': Math.ceil(expiresAt / 1000),
+        'apns-collapse-id': collapseIdOf(message),
       };
+      async function send(registration: RegistrationOn<'apns'>, mayRenew = true): Promise<Outcome> {
+        if (Date.now() - current.signedAt >= TOKEN_REUSE) current = newToken();
+        const used = current;
+        const { status, body, reconnect } = await clients[registration.environment].post(
+          { ':path': `/3/device/${registration.token}`, authorization: used.authorization, ...headers },
+          payload,
+        );
+        if (status === 200) return SENT;
+        const code = reasonCode(body, 'reason');
+        const renew = code === 'ExpiredProviderToken' && mayRenew;
+        if (renew || SPENT_CONNECTION.includes(code)) reconnect();
+        if (renew && current === used) current = newToken();
+        return renew ? send(registration, false) : outcomeOf(status, code, body);
+      }
+      return { send };
     },
-    close() {
-      for (const connection of connections.values()) void connection.shutdown();
-      return Promise.resolve();
-    },
+    close: () => Promise.resolve(Object.values(clients).forEach((client) => client.close())),
   };
 }

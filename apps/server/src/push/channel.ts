@@ -33,6 +33,10 @@ export interface Channel<R extends PushRegistration = PushRegistration> {
   close(): Promise<void>;
 }
 
+export function addressOf(registration: PushRegistration): string {
+  return registration.channel === 'webpush' ? registration.subscription.endpoint : registration.token;
+}
+
 /** 32 hex digits suit an APNs collapse id, an FCM tag and a Web Push topic alike. */
 export function collapseIdOf(message: Message): string {
   return createHash('sha256').update(subjectOf(message)).digest('hex').slice(0, 32);
@@ -49,8 +53,13 @@ export function secondsUntil(time: number): number {
   return Math.max(1, Math.ceil((time - Date.now()) / 1000));
 }
 
+/** The code under `field` in a service's JSON answer. Anything but a plain word is left out, as it will be logged. */
+export function reasonCode(body: string, field: 'reason' | 'errorCode'): string {
+  return new RegExp(`"${field}"\\s*:\\s*"([A-Za-z_]{1,40})"`).exec(body)?.[1] ?? '';
+}
+
 /** A request that got no answer. Only the error's code is kept, since its message may quote the URL. */
 export function unanswered(error: unknown): Outcome {
-  const { code } = error as NodeJS.ErrnoException;
+  const { code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
   return { result: 'retry', reason: code ?? 'no answer', firstWait: 1000 };
 }

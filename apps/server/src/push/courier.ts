@@ -1,7 +1,7 @@
-import { MINUTE, type PushChannel, type PushRegistration } from '@roads/core';
+import { MINUTE, type PushChannel } from '@roads/core';
 import type { Logger } from 'pino';
 import { MAIN_QUEUE } from '../db/outbox';
-import { type Channel, type Outcome, unanswered } from './channel';
+import { addressOf, type Channel, type Outcome, unanswered } from './channel';
 import type { Leases } from './leases';
 import type { Line } from './line';
 import type { Pauses } from './pauses';
@@ -18,10 +18,6 @@ export interface CourierOptions {
   onResult: (channel: PushChannel, result: PushResult) => void;
 }
 
-function addressOf(registration: PushRegistration): string {
-  return registration.channel === 'webpush' ? registration.subscription.endpoint : registration.token;
-}
-
 /** Makes the function that sends one parcel and acts on the answer. */
 export function courier(
   { channel, pauses, log, onResult }: CourierOptions,
@@ -34,14 +30,14 @@ export function courier(
     const kind = `${service} ${reason}`;
     if (Date.now() - (loggedAt.get(kind) ?? 0) < MINUTE) return;
     loggedAt.set(kind, Date.now());
-    log[result === 'rejected' ? 'info' : 'warn']({ service, result, reason }, 'A push was not accepted');
+    log[result === 'rejected' ? 'info' : 'warn']({ service, result, reason }, 'a push was not accepted');
   }
 
   function announce({ service, health: { pausedBy } }: Line): void {
-    if (pausedBy === null) return log.info({ service }, 'Pushes resumed');
+    if (pausedBy === null) return log.info({ service }, 'pushes resumed');
     log.error(
       { service, reason: pausedBy },
-      'Pushes paused: the service refuses our settings. Messages and tokens are kept',
+      'pushes paused: the service refuses our settings; messages and tokens are kept',
     );
   }
 

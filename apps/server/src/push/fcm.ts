@@ -1,4 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
+import type { SecureContext } from 'node:tls';
 import { type Message, MINUTE } from '@roads/core';
 import { JWT } from 'google-auth-library';
 import { fetch as undiciFetch, type RequestInit } from 'undici';
@@ -9,6 +10,7 @@ import {
   type Outcome,
   payloadWithin,
   type RegistrationOn,
+  reasonCode,
   REQUEST_TIMEOUT,
   secondsUntil,
   SENT,
@@ -29,7 +31,7 @@ const accountSchema = z.object({
 
 function outcomeOf({ status, body, retryAfter }: Answer): Outcome {
   if (status === 200) return SENT;
-  const code = /"errorCode"\s*:\s*"([A-Z_]{1,40})"/.exec(body)?.[1] ?? '';
+  const code = reasonCode(body, 'errorCode');
   const reason = `${status} ${code}`.trim();
   if (code === 'UNREGISTERED') return { result: 'rejected', reason };
   // Also what the key of another project looks like.
@@ -58,7 +60,7 @@ function exchangeFailure(error: unknown): Outcome {
 /** Null when the operator gave no key. */
 export function fcmChannel(
   settings: PushSettings,
-  ca: string[] | undefined,
+  trust: SecureContext,
 ): Channel<RegistrationOn<'fcm'>> | null {
   if (!settings.FCM_KEY_FILE) return null;
   const account = readSettingFile(
@@ -67,7 +69,7 @@ export function fcmChannel(
     "a Firebase service account's JSON key",
     (text) => accountSchema.parse(JSON.parse(text)),
   );
-  const agent = openAgent(ca);
+  const agent = openAgent(trust);
   const url = new URL(`/v1/projects/${account.project_id}/messages:send`, settings.FCM_URL);
 
   // The library knows one token address, and ignores the one in the key file.
@@ -96,7 +98,7 @@ export function fcmChannel(
       { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
       body,
     );
-    if (answer.status !== 401 || answer.body.includes('"errorCode"') || !mayRenew) return outcomeOf(answer);
+    if (answer.status !== 401 || reasonCode(answer.body, 'errorCode') || !mayRenew) return outcomeOf(answer);
     if (session === used) session = signIn();
     return deliver(body, false);
   }

@@ -1,10 +1,11 @@
 import { X509Certificate } from 'node:crypto';
-import { rootCertificates } from 'node:tls';
-import { MINUTE, type PushChannel, type PushRegistration } from '@roads/core';
+import { createSecureContext, rootCertificates, type SecureContext } from 'node:tls';
+import { explain, MINUTE, type PushChannel, type PushRegistration } from '@roads/core';
 import type { Logger } from 'pino';
 import { generateVAPIDKeys, type VapidKeys } from 'web-push';
 import { dropRowsOlderThan } from '../db/outbox';
 import { type Store, storedOnce } from '../db/store';
+import { repeat, type Repeating } from '../repeat';
 import { apnsChannel } from './apns';
 import type { Channel } from './channel';
 import type { PushResult } from './courier';
@@ -43,11 +44,12 @@ export interface Push {
   stop(): Promise<void>;
 }
 
-function trustedRoots({ PUSH_CA_FILE: path }: PushSettings): string[] | undefined {
-  if (!path) return undefined;
+/** Made once, since reading the roots takes far longer than a handshake. */
+function trustedRoots({ PUSH_CA_FILE: path }: PushSettings): SecureContext {
+  if (!path) return createSecureContext();
   return readSettingFile('PUSH_CA_FILE', path, 'a certificate in PEM form', (pem) => {
     new X509Certificate(pem);
-    return [...rootCertificates, pem];
+    return createSecureContext({ ca: [...rootCertificates, pem] });
   });
 }
 
@@ -56,21 +58,15 @@ export async function openPush({ store, settings, log, now, onResult }: PushOpti
   const keys = JSON.parse(
     await storedOnce(store.db, 'vapid', () => JSON.stringify(generateVAPIDKeys())),
   ) as VapidKeys;
-  const ca = trustedRoots(settings);
+  const trust = trustedRoots(settings);
   const channels: Channel[] = [
-    apnsChannel(settings, ca),
-    fcmChannel(settings, ca),
-    webPushChannel(settings, keys, ca),
+    apnsChannel(settings, trust),
+    fcmChannel(settings, trust),
+    webPushChannel(settings, keys, trust),
   ].filter((channel) => channel !== null);
   const pauses = new Pauses(store);
   let senders: Sender[] = [];
-  let sweeper: NodeJS.Timeout | undefined;
-
-  function sweep(): void {
-    dropRowsOlderThan(store, now() - LONGEST_USEFUL).catch((error: unknown) =>
-      log.error({ err: error }, "Old pushes can't be cleared"),
-    );
-  }
+  let sweeper: Repeating | undefined;
 
   return {
     webPushKey: keys.publicKey,
@@ -90,11 +86,15 @@ export async function openPush({ store, settings, log, now, onResult }: PushOpti
       senders = channels.map((channel) =>
         startSender({ store, channel, pauses, now, onResult, log: log.child({ channel: channel.name }) }),
       );
-      sweeper = setInterval(sweep, SWEEP_EVERY);
+      sweeper = repeat(
+        SWEEP_EVERY,
+        () => dropRowsOlderThan(store, now() - LONGEST_USEFUL),
+        (error) => log.error({ why: explain(error) }, 'old pushes could not be cleared'),
+      );
     },
     wake: () => senders.forEach((sender) => sender.wake()),
     async stop() {
-      clearInterval(sweeper);
+      await sweeper?.stop();
       await Promise.all(senders.splice(0).map((sender) => sender.stop()));
       await Promise.all(channels.map((channel) => channel.close()));
     },

@@ -1,3 +1,5 @@
+import type { SecureContext } from 'node:tls';
+import { HOUR } from '@roads/core';
 import { Agent, type Dispatcher } from 'undici';
 import { REQUEST_TIMEOUT } from './channel';
 
@@ -12,10 +14,10 @@ export interface Answer {
 }
 
 /** Keeps connections open for each origin, and follows no redirect. */
-export function openAgent(ca: string[] | undefined): Agent {
+export function openAgent(secureContext: SecureContext): Agent {
   return new Agent({
     connections: CONNECTIONS,
-    connect: { ca },
+    connect: { secureContext },
     headersTimeout: REQUEST_TIMEOUT,
     bodyTimeout: REQUEST_TIMEOUT,
     keepAliveTimeout: 30_000,
@@ -27,7 +29,8 @@ function retryAfterOf(header: unknown): number | undefined {
   const wait = /^\s*\d+\s*$/.test(String(header))
     ? Number(header) * 1000
     : Date.parse(String(header)) - Date.now();
-  return wait >= 0 ? wait : undefined;
+  // Later messages on the same subject wait too, so a wild value is cut short.
+  return wait >= 0 ? Math.min(wait, HOUR) : undefined;
 }
 
 export async function post(

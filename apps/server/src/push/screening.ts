@@ -1,15 +1,14 @@
 import {
   HOUR,
   isMuted,
-  type Listener,
   type Message,
   messageFor,
   MINUTE,
   type Notice,
   type PushRegistration,
 } from '@roads/core';
-import { LRUCache } from 'lru-cache';
-import { type Interest, type OutboxRow, recipientsAmong, storedData } from '../db/outbox';
+import { readListeners } from '../db/listeners';
+import { type Interest, type OutboxRow, readNotices, recipientsAmong } from '../db/outbox';
 import type { Store } from '../db/store';
 import type { Channel } from './channel';
 import { groupsOf, remembered } from './groups';
@@ -41,38 +40,24 @@ export function screener(
   channel: Channel,
   now: () => number,
 ): (rows: OutboxRow[]) => Promise<Parcel[]> {
-  function reader<T extends object>(
-    table: 'notices' | 'listeners',
-  ): (ids: number[]) => Promise<LRUCache<number, T>> {
-    // Far more than a batch, so that nothing read for one is evicted before it is used.
-    const cache = new LRUCache<number, T>({ max: 5000 });
-    return async (ids) => {
-      const missing = [...new Set(ids)].filter((id) => !cache.get(id));
-      const found = missing.length > 0 ? await storedData(store, table, missing) : [];
-      for (const { id, data } of found) cache.set(id, JSON.parse(data) as T);
-      return cache;
-    };
-  }
-  const readNotices = reader<Notice>('notices');
-  const readListeners = reader<Listener>('listeners');
-
   async function parcelsOf(notice: Notice, rows: OutboxRow[]): Promise<Parcel[]> {
     const timeLeft = Date.parse(notice.message.createdAt) + usefulFor(notice.message) - now();
     if (timeLeft <= 0) return [];
     const rowOf = new Map(rows.map((row) => [row.install, row]));
     const recipients = await recipientsAmong(store, [...rowOf.keys()], interestIn(notice));
-    const listeners = await readListeners(recipients.flatMap(({ listener }) => listener ?? []));
-    const mayHear = remembered((id: number) => {
-      const listener = listeners.get(id);
-      return listener !== undefined && !isMuted(notice, listener, now());
-    });
+    const listeners = await readListeners(store, [
+      ...new Set(recipients.flatMap(({ listener }) => listener ?? [])),
+    ]);
+    const hearing = new Set(
+      listeners.filter(([, listener]) => !isMuted(notice, listener, now())).map(([id]) => id),
+    );
     const packedFor = remembered((zone: string) =>
       channel.pack(messageFor(notice, zone, false), Date.now() + timeLeft),
     );
 
     return recipients.flatMap(({ id, push, time_zone: zone, listener }) => {
       const row = rowOf.get(id);
-      if (!row || !push || (listener !== null && !mayHear(listener))) return [];
+      if (!row || !push || (listener !== null && !hearing.has(listener))) return [];
       const registration = JSON.parse(push) as PushRegistration;
       const service = registration.channel === channel.name ? channel.serviceOf(registration) : null;
       return service === null ? [] : { row, service, registration, packed: packedFor(zone) };
@@ -80,9 +65,14 @@ export function screener(
   }
 
   return async (rows) => {
-    const notices = await readNotices(rows.map((row) => row.notice));
+    if (rows.length === 0) return [];
+    const groups = groupsOf(rows, (row) => row.notice);
+    const notices = await readNotices(
+      store,
+      groups.map(([row]) => row.notice),
+    );
     const parcels: Parcel[] = [];
-    for (const group of groupsOf(rows, (row) => row.notice)) {
+    for (const group of groups) {
       const notice = notices.get(group[0].notice);
       if (notice) parcels.push(...(await parcelsOf(notice, group)));
     }

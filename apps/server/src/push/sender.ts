@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { explain } from '@roads/core';
 import { MAIN_QUEUE, sideQueues } from '../db/outbox';
 import type { Store } from '../db/store';
 import { courier, type CourierOptions } from './courier';
@@ -122,7 +123,7 @@ export function startSender(options: SenderOptions): Sender {
         if (wasBusy && !leases.isBusy) awake = true;
         if (!stopping) await nap(more ? 0 : awake || leases.isBusy ? SETTLE_EVERY : LOOK_EVERY);
       } catch (error) {
-        log.error({ err: error }, "The outbox can't be reached; trying again");
+        log.error({ why: explain(error) }, 'the outbox could not be reached');
         await sleep(LOOK_EVERY);
       }
     }
@@ -150,7 +151,7 @@ export function startSender(options: SenderOptions): Sender {
       leases.release(MAIN_QUEUE);
       await leases
         .settle()
-        .catch((error: unknown) => log.error({ err: error }, 'Pushes in flight may be sent again'));
+        .catch((error: unknown) => log.error({ why: explain(error) }, 'pushes in flight may be sent again'));
     },
   };
 }

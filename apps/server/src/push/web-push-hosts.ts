@@ -35,13 +35,13 @@ export function subscriptionFault(
   extraOrigins: readonly string[],
 ): string | null {
   if (!allowedHost(endpoint, extraOrigins)) {
-    return 'push.subscription.endpoint must be an https URL on a known push service, or on an origin in WEB_PUSH_EXTRA_ORIGINS';
+    return 'subscription.endpoint must be an https URL on a known push service, or on an origin in WEB_PUSH_EXTRA_ORIGINS';
   }
   if (!isPublicKey(keys.p256dh)) {
-    return 'push.subscription.keys.p256dh must be an uncompressed P-256 public key in base64url';
+    return 'subscription.keys.p256dh must be an uncompressed P-256 public key in base64url';
   }
   if (Buffer.from(keys.auth, 'base64url').length !== 16) {
-    return 'push.subscription.keys.auth must be 16 bytes in base64url';
+    return 'subscription.keys.auth must be 16 bytes in base64url';
   }
   return null;
 }

@@ -1,3 +1,4 @@
+import type { SecureContext } from 'node:tls';
 import { HOUR } from '@roads/core';
 import { LRUCache } from 'lru-cache';
 import { encrypt, getVapidHeaders, type VapidKeys } from 'web-push';
@@ -7,6 +8,7 @@ import {
   type Outcome,
   payloadWithin,
   type RegistrationOn,
+  reasonCode,
   secondsUntil,
   SENT,
 } from './channel';
@@ -23,7 +25,7 @@ const OTHER_KEY = /VapidPkHashMismatch|does not correspond|do not correspond/i;
 
 function outcomeOf({ status, body, retryAfter }: Answer): Outcome {
   if (status >= 200 && status < 300) return SENT;
-  const reason = `${status} ${/"reason"\s*:\s*"([A-Za-z]{1,40})"/.exec(body)?.[1] ?? ''}`.trim();
+  const reason = `${status} ${reasonCode(body, 'reason')}`.trim();
   if (status === 404 || status === 410) return { result: 'rejected', reason };
   // Our key is never typed in, so it can't be the wrong one: the browser has to subscribe again.
   if ((status === 400 || status === 403) && OTHER_KEY.test(body)) return { result: 'rejected', reason };
@@ -37,9 +39,9 @@ function outcomeOf({ status, body, retryAfter }: Answer): Outcome {
 export function webPushChannel(
   settings: PushSettings,
   { publicKey, privateKey }: VapidKeys,
-  ca: string[] | undefined,
+  trust: SecureContext,
 ): Channel<RegistrationOn<'webpush'>> {
-  const agent = openAgent(ca);
+  const agent = openAgent(trust);
   const authorizations = new LRUCache<string, string>({
     max: 500,
     ttl: TOKEN_REUSE,

@@ -1,23 +1,7 @@
-import { generateKeyPairSync, randomBytes } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
 import { createSecureServer } from 'node:http2';
-import { join } from 'node:path';
-import { loopbackCertificate, startMock, verifiedJwt } from './mock';
-
-/** Writes a new .p8 key and the certificate to trust into `folder`. */
-export function appleAccount(folder: string, cert = loopbackCertificate().cert) {
-  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'prime256v1' });
-  const settings = {
-    APNS_KEY_FILE: join(folder, `${randomBytes(4).toString('hex')}.p8`),
-    APNS_KEY_ID: 'KEY1234567',
-    APNS_TEAM_ID: 'TEAM123456',
-    APNS_BUNDLE_ID: 'com.example.roads',
-    PUSH_CA_FILE: join(folder, 'ca.pem'),
-  };
-  writeFileSync(settings.APNS_KEY_FILE, privateKey.export({ type: 'pkcs8', format: 'pem' }));
-  writeFileSync(settings.PUSH_CA_FILE, cert);
-  return { publicKey, settings };
-}
+import { appleAccount, loopbackCertificate } from './keys';
+import { startMock, verifiedJwt } from './mock';
 
 export const appleSays = (status: number, reason: string, more = {}) => ({
   status,

@@ -2,7 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { rsaKeys, startMock, verifiedJwt } from './mock';
+import { rsaKeys } from './keys';
+import { startMock, verifiedJwt } from './mock';
 
 const EMAIL = 'sender@roads-test.iam.gserviceaccount.com';
 let keys: ReturnType<typeof rsaKeys> | undefined;

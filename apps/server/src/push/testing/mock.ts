@@ -1,8 +1,7 @@
-import { createVerify, generateKeyPairSync } from 'node:crypto';
+import { createVerify } from 'node:crypto';
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import forge from 'node-forge';
 
 export interface MockAnswer {
   status: number;
@@ -25,41 +24,6 @@ export interface MockPush {
   at: number;
 }
 
-export function rsaKeys() {
-  return generateKeyPairSync('rsa', {
-    modulusLength: 2048,
-    publicKeyEncoding: { type: 'spki', format: 'pem' },
-    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  });
-}
-
-let certificate: { key: string; cert: string } | undefined;
-
-/** Self-signed for localhost, and made afresh by each process. */
-export function loopbackCertificate() {
-  if (certificate) return certificate;
-  const { publicKey, privateKey } = rsaKeys();
-  const draft = forge.pki.createCertificate();
-  const name = [{ name: 'commonName', value: 'localhost' }];
-  draft.publicKey = forge.pki.publicKeyFromPem(publicKey);
-  draft.serialNumber = '01';
-  draft.validity.notBefore = new Date(Date.now() - 86_400_000);
-  draft.validity.notAfter = new Date(Date.now() + 86_400_000);
-  draft.setSubject(name);
-  draft.setIssuer(name);
-  draft.setExtensions([
-    {
-      name: 'subjectAltName',
-      altNames: [
-        { type: 2, value: 'localhost' },
-        { type: 7, ip: '127.0.0.1' },
-      ],
-    },
-  ]);
-  draft.sign(forge.pki.privateKeyFromPem(privateKey), forge.md.sha256.create());
-  return (certificate = { key: privateKey, cert: forge.pki.certificateToPem(draft) });
-}
-
 /** The header and claims of a JWT that `key` signed with `algorithm`, else null. */
 export function verifiedJwt(token: string, algorithm: 'ES256' | 'RS256', key) {
   try {
@@ -78,7 +42,7 @@ export function verifiedJwt(token: string, algorithm: 'ES256' | 'RS256', key) {
 }
 
 /** Listens on a free loopback port. `stop` also ends the open connections. */
-export async function listen(server, scheme: string) {
+async function listen(server, scheme: string) {
   const sockets = new Set<any>();
   server.on('connection', (socket) => sockets.add(socket.on('close', () => sockets.delete(socket))));
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,5 +1,6 @@
-import { createDecipheriv, createECDH, createPublicKey, type ECDH, hkdfSync, randomBytes } from 'node:crypto';
+import { createDecipheriv, createPublicKey, type ECDH, hkdfSync } from 'node:crypto';
 import { createServer } from 'node:http';
+import { browserAt } from './keys';
 import { startMock, verifiedJwt } from './mock';
 
 /** RFC 8291, written from the standard so that it shares no code with the sender. */
@@ -23,17 +24,6 @@ function vapidClaims(token: string, key: string) {
     'ES256',
     createPublicKey({ format: 'jwk', key: { kty: 'EC', crv: 'P-256', x, y } }),
   );
-}
-
-/** What a browser makes when it subscribes at `origin`. */
-export function browserAt(origin: string) {
-  const [curve, auth] = [createECDH('prime256v1'), randomBytes(16)];
-  const keys = { p256dh: curve.generateKeys('base64url'), auth: auth.toString('base64url') };
-  return {
-    curve,
-    auth,
-    subscription: { endpoint: `${origin}/push/${randomBytes(16).toString('hex')}`, keys },
-  };
 }
 
 /**
@@ -64,8 +54,10 @@ export async function startWebPushMock() {
     return { address, payload, message: JSON.parse(payload) };
   });
 
-  return {
+  const service = {
     ...mock,
+    /** A new registration, as the `push` of a device's state. */
+    register: (serverKey?: string) => ({ channel: 'webpush', subscription: service.subscribe(serverKey) }),
     /** A new `{endpoint, keys}`. Given the server's public key, it takes pushes signed with no other. */
     subscribe(serverKey?: string) {
       const browser = browserAt(mock.origin);
@@ -73,4 +65,5 @@ export async function startWebPushMock() {
       return browser.subscription;
     },
   };
+  return service;
 }
