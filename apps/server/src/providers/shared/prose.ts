@@ -4,6 +4,9 @@ import { compile } from 'html-to-text';
 /** A lone "<" or "&", as in "< 10 ft" or "B&B", is not markup. */
 const MARKUP = /<\/?[a-z][^<>]*>|&(?:[a-z]+|#x?[\da-f]+);/i;
 
+/** Far beyond any real report. The parser's time grows with the square of the unclosed tags. */
+const LONGEST_MARKUP = 20_000;
+
 const fromHtml = compile({
   wordwrap: false,
   // Unclosed tags nest, and enough of them would overflow the stack.
@@ -52,7 +55,7 @@ function withoutContacts(text: string): string {
 
 /** An agency's text as one line, without markup, bullets, e-mail addresses or phone numbers. */
 export function plainText(text: string | null | undefined): string {
-  const line = tidy(text && MARKUP.test(text) ? fromHtml(text) : text);
+  const line = tidy(text && MARKUP.test(text) ? fromHtml(text.slice(0, LONGEST_MARKUP)) : text);
   return withoutContacts(tidy(line.replace(/[•·▪●\uf0b7]/g, ' ')));
 }
 
