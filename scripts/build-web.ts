@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { makeBaseMap } from './make-base-map';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const app = resolve(root, 'apps/mobile');
@@ -13,4 +14,5 @@ const { status } = spawnSync(process.execPath, [expo, 'export', '-p', 'web', '--
   stdio: 'inherit',
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
 });
+if (status === 0) makeBaseMap(outDir);
 process.exitCode = status ?? 1;

@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { type Bounds, inBounds, type LatLon, type Region } from '@roads/core';
 import { SAMPLE_REGION_INFO } from '@roads/sample';
-import type { Position } from 'geojson';
+import type { MultiLineString, Position } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 import {
@@ -11,6 +11,7 @@ import {
   type Continent,
   CONTINENT_FILE,
   type RegionMap,
+  type Town,
 } from '../apps/mobile/lib/map/base-map';
 import { boundsAround, boundsMeet, widened } from '../apps/mobile/lib/map/viewport';
 import { REGION_ROWS } from '../apps/server/src/regions/table';
@@ -64,54 +65,56 @@ function continent(sources: Sources): Continent {
   };
 }
 
-function linesIn(bounds: Bounds, lines: Position[][]): LatLon[][] {
-  return lines.map((line) => line.map(pointAt)).filter((line) => boundsMeet(boundsAround(line), bounds));
-}
+const linesOf = ({ coordinates }: MultiLineString): LatLon[][] =>
+  coordinates.map((line) => line.map(pointAt));
+const meets = (line: LatLon[], bounds: Bounds): boolean => boundsMeet(boundsAround(line), bounds);
 
-/** In the sample's small region, the map on a phone runs well past the bounds. */
-const LEAST_SPAN = 4;
 const NEIGHBORHOOD = 'PPLX';
+/** Beyond the region's bounds, only cities of this size are named. */
+const LANDMARK_POPULATION = 30_000;
+
+function townsOf(cities: City[], bounds: Bounds): Town[] {
+  const around = widened(bounds, 0.5);
+  return cities
+    .filter(
+      ({
+        loc: {
+          coordinates: [lon = 0, lat = 0],
+        },
+        featureCode,
+        population,
+      }) =>
+        featureCode !== NEIGHBORHOOD &&
+        inBounds([lat, lon], population < LANDMARK_POPULATION ? bounds : around),
+    )
+    .sort((a, b) => b.population - a.population)
+    .map(({ name, loc }) => ({ name, point: pointAt(loc.coordinates) }));
+}
 
 function regionMap(
   sources: Sources,
   { id, name, bounds }: Pick<Region, 'id' | 'name' | 'bounds'>,
 ): RegionMap {
   const { census, earth, cities } = sources;
-  const { south, west, north, east } = widened(bounds, 0.15);
-  const area = boundsAround(
-    [
-      [south, west],
-      [north, east],
-    ],
-    LEAST_SPAN,
-  );
   const states = census.objects.states.geometries;
-  const home = [
-    ...outlines(
-      census,
-      states.filter(({ properties }) => properties && 'name' in properties && properties.name === name),
-    ),
-    ...outlines(
-      earth,
-      provinces(sources).filter((province) => province.id === id.toUpperCase()),
-    ),
+  const named = [
+    ...states.filter(({ properties }) => properties && 'name' in properties && properties.name === name),
+    ...provinces(sources).filter((province) => province.id === id.toUpperCase()),
   ];
-  const sameState = (a: GeometryObject, b: GeometryObject): boolean =>
-    a !== b && String(a.id).slice(0, 2) === String(b.id).slice(0, 2);
+  // The sample is no state, and takes those that it lies in.
+  const own =
+    named.length > 0
+      ? named
+      : states.filter((state) => outlines(census, [state]).some((ring) => meets(ring, bounds)));
+  // A county's code starts with its state's.
+  const isOwn = (county: GeometryObject): boolean =>
+    own.some((state) => String(county.id).startsWith(String(state.id)));
+  const countyLines = mesh(census, census.objects.counties, (a, b) => a !== b && isOwn(a) && isOwn(b));
   return {
-    home:
-      home.length > 0
-        ? home
-        : outlines(census, states).filter((ring) => boundsMeet(boundsAround(ring), bounds)),
-    counties: linesIn(area, mesh(census, census.objects.counties, sameState).coordinates),
-    rivers: linesIn(area, mesh(earth, earth.objects.rivers).coordinates),
-    towns: cities
-      .filter(
-        ({ loc, featureCode }) =>
-          featureCode !== NEIGHBORHOOD && inBounds([loc.coordinates[1] ?? 0, loc.coordinates[0] ?? 0], area),
-      )
-      .sort((a, b) => b.population - a.population)
-      .map((city) => ({ name: city.name, point: pointAt(city.loc.coordinates) })),
+    home: own.flatMap((shape) => outlines(states.includes(shape) ? census : earth, [shape])),
+    counties: linesOf(countyLines),
+    rivers: linesOf(mesh(earth, earth.objects.rivers)).filter((river) => meets(river, bounds)),
+    towns: townsOf(cities, bounds),
   };
 }
 

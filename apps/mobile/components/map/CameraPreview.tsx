@@ -41,7 +41,7 @@ export function CameraPreview({ camera }: { camera: Camera }): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   picture: {
-    aspectRatio: 4 / 3,
+    aspectRatio: 16 / 10,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.raised,

@@ -8,7 +8,7 @@ import { CONDITION_LOOKS, TYPE_LOOKS } from '@/constants/looks';
 import type { MapFeeds } from '@/lib/map/feeds';
 import { LAYER_NAMES, layerWords } from '@/lib/map/layers';
 import { CAMERA_FACE, incidentFace, PLOW_FACE } from '@/lib/map/marks';
-import { ECHO_PAINTS } from '@/lib/map/paints';
+import { ECHO_PAINTS, linePaint } from '@/lib/map/paints';
 import { DASHES, strokeOf } from '@/lib/map/scene';
 import { useTheme } from '@/lib/theme';
 import { PinFace } from './PinFace';
@@ -62,7 +62,7 @@ interface Props {
 }
 
 export function Legend({ region, feeds, onClose }: Props): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
   return (
     <Sheet visible tall title="Legend" onClose={onClose}>
       <ScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined} contentContainerStyle={styles.page}>
@@ -71,7 +71,7 @@ export function Legend({ region, feeds, onClose }: Props): ReactElement {
             <PinFace {...FULL_CLOSURE} />
           </Key>
           {(Object.keys(TYPE_LOOKS) as IncidentType[]).map((type) => (
-            <Key key={type} word={type === 'closure' ? 'Ramp or lane closed' : TYPE_LOOKS[type].word}>
+            <Key key={type} word={type === 'closure' ? 'Partial closure' : TYPE_LOOKS[type].word}>
               <PinFace {...incidentFace({ type, isFullClosure: false })} />
             </Key>
           ))}
@@ -90,7 +90,7 @@ export function Legend({ region, feeds, onClose }: Props): ReactElement {
             const { hue, ...stroke } = strokeOf(condition);
             return (
               <Key key={condition} word={CONDITION_LOOKS[condition].word}>
-                <Swatch color={colors[hue]} {...stroke} />
+                <Swatch color={linePaint(hue, theme)} {...stroke} />
               </Key>
             );
           })}

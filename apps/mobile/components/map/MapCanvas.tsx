@@ -12,7 +12,7 @@ import MapView, {
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Pin } from '@/lib/map/clusters';
-import { echoFill, RADAR_OPACITY } from '@/lib/map/paints';
+import { echoFill, linePaint, RADAR_OPACITY } from '@/lib/map/paints';
 import { CHOSEN_WIDTH, DASHES, heightOf, keyOf, type Line } from '@/lib/map/scene';
 import { isWms } from '@/lib/map/tiles';
 import { TILE, viewportOf, widened } from '@/lib/map/viewport';
@@ -78,12 +78,12 @@ interface LineProps {
 }
 
 const RoadLine = memo(function RoadLine({ line, chosen, onPress }: LineProps): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const coordinates = useMemo(() => line.polyline.map(coordinateOf), [line.polyline]);
   return (
     <Polyline
       coordinates={coordinates}
-      strokeColor={colors[line.hue]}
+      strokeColor={linePaint(line.hue, theme)}
       strokeWidth={chosen ? CHOSEN_WIDTH : line.width}
       lineDashPattern={line.dashed ? DASHES : undefined}
       zIndex={line.height}

@@ -37,7 +37,9 @@ export function RegionMap({ region }: { region: Region }): ReactElement {
   const [traveler, setTraveler] = useState<Mark['point'] | null>(null);
   const [showsLegend, setShowsLegend] = useState(false);
   const scene = useMemo(() => sceneIn(atlas, viewport), [atlas, viewport]);
-  const chosen = choice && layers[choice.layer] ? choice : null;
+  const isDrawn = ({ layer, id }: Choice): boolean =>
+    layers[layer] && feeds[layer].rows?.some((row) => row.id === id) === true;
+  const chosen = choice && isDrawn(choice) ? choice : null;
 
   const onLine = useCallback((id: string) => setChoice({ layer: 'conditions', id }), []);
   useLinkedSegment(feeds.conditions, (id, bounds) => {
@@ -77,7 +79,7 @@ export function RegionMap({ region }: { region: Region }): ReactElement {
           <View style={[styles.panel, styles.callout]}>
             {chosen && <Callout choice={chosen} feeds={feeds} onClose={() => setChoice(null)} />}
           </View>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, chosen && width < PANEL_WIDTH + 2 * TARGET && styles.hidden]}>
             <IconButton floating icon="info" label="Legend" onPress={() => setShowsLegend(true)} />
             <IconButton
               floating
@@ -118,6 +120,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', zIndex: 1, gap: SPACE.xs, pointerEvents: 'box-none' },
   panel: { maxWidth: PANEL_WIDTH, paddingHorizontal: SPACE.lg, gap: SPACE.sm, pointerEvents: 'box-none' },
   foot: { flex: 1, flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
-  callout: { flex: 1, justifyContent: 'flex-end', paddingRight: SPACE.sm },
+  callout: { flex: 1, justifyContent: 'flex-end' },
+  hidden: { display: 'none' },
   buttons: { alignSelf: 'flex-end', gap: SPACE.sm, paddingRight: SPACE.md, pointerEvents: 'box-none' },
 });

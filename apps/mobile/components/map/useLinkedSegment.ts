@@ -7,7 +7,7 @@ import { boundsAround, widened } from '@/lib/map/viewport';
 import { useSettings } from '@/lib/stores/settings';
 import { showToast } from '@/lib/toast';
 
-const LEAST_SPAN = 0.15;
+const LEAST_SPAN = 0.25;
 
 /** Shows the segment that `/?segment=<id>` names, once its feed is in. */
 export function useLinkedSegment(

@@ -1,4 +1,4 @@
-import type { Bounds } from '@roads/core';
+import type { Bounds, LatLon } from '@roads/core';
 import Supercluster from 'supercluster';
 import { TARGET } from '@/constants/layout';
 import type { Mark, PinLayer } from './marks';
@@ -15,6 +15,8 @@ export type Opening = { frame: Bounds } | { list: Mark[] };
 
 export interface PinIndex {
   pinsIn: (bounds: Bounds, zoom: number) => Pin[];
+  /** Places within a cluster where some of its members really are. */
+  spotsOf: (clusterId: number) => LatLon[];
   open: (clusterId: number) => Opening;
 }
 
@@ -22,7 +24,7 @@ const GROUPS: Record<PinLayer, { noun: string; radius: number }> = {
   incidents: { noun: 'incidents', radius: TARGET },
   conditions: { noun: 'road reports', radius: TARGET },
   plows: { noun: 'snow plows', radius: TARGET },
-  cameras: { noun: 'cameras', radius: 1.5 * TARGET },
+  cameras: { noun: 'cameras', radius: 1.75 * TARGET },
 };
 
 /** Past a town's streets, zooming in is more work than picking from a list. */
@@ -37,6 +39,8 @@ function closureWords(closures: number): string {
   if (closures === 0) return '';
   return closures === 1 ? ', including a full closure' : `, including ${closures} full closures`;
 }
+
+const pointAt = ([lon = 0, lat = 0]: number[]): LatLon => [lat, lon];
 
 type Tally = { first: number; closures: number };
 
@@ -61,16 +65,24 @@ export function indexMarks(layer: PinLayer, marks: readonly Mark[]): PinIndex {
   return {
     pinsIn: ({ west, south, east, north }, zoom) =>
       tree
-        .getClusters([west, south, east, north], Math.min(zoom, MAX_ZOOM))
+        .getClusters([west, south, east, north], Math.min(Math.round(zoom), MAX_ZOOM))
         .sort((a, b) => a.properties.first - b.properties.first)
         .map(({ properties, geometry }) => {
           const first = markAt(properties.first);
           if (!('cluster' in properties)) return { ...first, count: 1, clusterId: null };
-          const [lon = 0, lat = 0] = geometry.coordinates;
+
           const { point_count: count, cluster_id: clusterId, closures } = properties;
           const label = groupWords(layer, count) + closureWords(closures);
-          return { ...first, point: [lat, lon], heading: null, label, count, clusterId };
+          return { ...first, point: pointAt(geometry.coordinates), heading: null, label, count, clusterId };
         }),
+
+    spotsOf: (clusterId) =>
+      tree
+        .getChildren(clusterId)
+        .flatMap((part) =>
+          'cluster' in part.properties ? tree.getChildren(part.properties.cluster_id) : part,
+        )
+        .map(({ geometry }) => pointAt(geometry.coordinates)),
 
     open(clusterId) {
       const members = tree

@@ -43,7 +43,9 @@ export const PLOW_FACE: Face = { layer: 'plows', icon: 'plow', hue: 'gray' };
 
 export function incidentFace(event: Pick<RoadEvent, 'type' | 'isFullClosure'>): Face {
   const { icon, hue } = lookOfEvent(event);
-  return { layer: 'incidents', icon, hue, closed: event.isFullClosure };
+  // Red is kept for a road that is shut, so that a closed ramp isn't taken for one.
+  const isPartial = event.type === 'closure' && !event.isFullClosure;
+  return { layer: 'incidents', icon, hue: isPartial ? 'orange' : hue, closed: event.isFullClosure };
 }
 
 function placed<Row extends { id: string }>(

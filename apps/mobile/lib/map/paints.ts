@@ -1,12 +1,15 @@
+import type { Hue, Scheme } from '@/constants/palette';
+import type { Theme } from '@/lib/theme';
+
 /** The web's own base map. */
 export const BASE_PAINTS = {
   dark: {
-    water: '#0c1a24',
-    land: '#1c140e',
-    home: '#2a2017',
-    county: '#3a2e22',
-    border: '#6d5d49',
-    road: '#5c4e3e',
+    water: '#10222f',
+    land: '#281e16',
+    home: '#372b20',
+    county: '#45382b',
+    border: '#7d6c57',
+    road: '#665745',
   },
   light: {
     water: '#c3dae7',
@@ -17,6 +20,26 @@ export const BASE_PAINTS = {
     road: '#c5b8a3',
   },
 } as const;
+
+/** The theme's hues are made for text. As thin lines, the light ones all look dark, and dark red looks pink. */
+const LINE_PAINTS: Record<Scheme, Partial<Record<Hue, string>>> = {
+  dark: { red: '#f0281e' },
+  light: {
+    red: '#e01b12',
+    orange: '#e06a00',
+    yellow: '#b08500',
+    green: '#3f9a2c',
+    teal: '#00998c',
+    sky: '#1592dd',
+    blue: '#2338c9',
+    violet: '#8f52f0',
+    pink: '#e0308f',
+  },
+};
+
+export function linePaint(hue: Hue, { scheme, colors }: Theme): string {
+  return LINE_PAINTS[scheme][hue] ?? colors[hue];
+}
 
 export const RADAR_OPACITY = 0.6;
 

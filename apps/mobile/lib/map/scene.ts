@@ -1,4 +1,11 @@
-import { type Bounds, type Condition, CONDITIONS, type ConditionSegment, type RoadEvent } from '@roads/core';
+import {
+  type Bounds,
+  type Condition,
+  CONDITIONS,
+  type ConditionSegment,
+  type LatLon,
+  type RoadEvent,
+} from '@roads/core';
 import { CONDITION_LOOKS } from '@/constants/looks';
 import type { Hue } from '@/constants/palette';
 import type { Pin, PinIndex } from './clusters';
@@ -58,25 +65,32 @@ const MARGIN = 0.25;
 const CLEARANCE = 32;
 /** From here in, a step aside is too short a distance to mislead. */
 const STEP_ASIDE_ZOOM = 10;
+const STEP = 40;
 // prettier-ignore
-const STEPS: Pixel[] = [[0, 0], [-1, 0], [1, 0], [0, 1], [0, -1]];
+const STEPS: Pixel[] = [[-STEP, 0], [STEP, 0], [0, STEP], [0, -STEP]];
 
-/** Incidents and road reports are always drawn. A plow or camera under another pin moves aside or waits. */
-function withRoom(pins: Pin[], zoom: number): Pin[] {
+/** Where else a pin could stand and still tell the truth. An incident never moves. */
+function otherSpots({ layer, point, clusterId }: Pin, atlas: Atlas, zoom: number): LatLon[] {
+  if (layer === 'incidents') return [];
+  const within = clusterId === null ? [] : (atlas.pins[layer]?.spotsOf(clusterId) ?? []);
+  if (zoom < STEP_ASIDE_ZOOM) return within;
+  const [x, y] = toPixel(point, zoom);
+  return [...within, ...STEPS.map(([right, down]) => fromPixel([x + right, y + down], zoom))];
+}
+
+/** Incidents and closures are always drawn. Anything else with no room waits for a closer look. */
+function withRoom(pins: Pin[], atlas: Atlas, zoom: number): Pin[] {
   const taken: Pixel[] = [];
-  const isFree = ([x, y]: Pixel): boolean => taken.every(([a, b]) => Math.hypot(a - x, b - y) >= CLEARANCE);
+  const isFree = (point: LatLon): boolean => {
+    const [x, y] = toPixel(point, zoom);
+    return taken.every(([a, b]) => Math.hypot(a - x, b - y) >= CLEARANCE);
+  };
   return pins.flatMap((pin) => {
-    const [x, y] = toPixel(pin.point, zoom);
-    const mayWait = pin.layer === 'plows' || pin.layer === 'cameras';
-    const mayMove = pin.layer !== 'incidents' && zoom >= STEP_ASIDE_ZOOM;
-    const spots = STEPS.slice(0, mayMove ? undefined : 1).map(([right, down]): Pixel => [
-      x + right * (CLEARANCE + 8),
-      y + down * (CLEARANCE + 8),
-    ]);
-    const spot = spots.find(isFree);
-    if (!spot && mayWait) return [];
-    taken.push(spot ?? [x, y]);
-    return spot && spot !== spots[0] ? { ...pin, point: fromPixel(spot, zoom) } : pin;
+    const free = isFree(pin.point) ? pin.point : otherSpots(pin, atlas, zoom).find(isFree);
+    if (!free && pin.layer !== 'incidents' && !pin.closed) return [];
+    const point = free ?? pin.point;
+    taken.push(toPixel(point, zoom));
+    return { ...pin, point };
   });
 }
 
@@ -84,7 +98,10 @@ function withRoom(pins: Pin[], zoom: number): Pin[] {
 export function sceneIn(atlas: Atlas, { bounds, zoom }: Viewport): Scene {
   const area = widened(bounds, MARGIN);
   const pins = PIN_LAYERS.flatMap((layer) => atlas.pins[layer]?.pinsIn(area, zoom) ?? []);
-  return { pins: withRoom(pins, zoom), lines: atlas.lines.filter((line) => boundsMeet(line.bounds, area)) };
+  return {
+    pins: withRoom(pins, atlas, zoom),
+    lines: atlas.lines.filter((line) => boundsMeet(line.bounds, area)),
+  };
 }
 
 /** Ids are only unique within a feed. */

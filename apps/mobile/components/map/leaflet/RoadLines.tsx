@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { linePaint } from '@/lib/map/paints';
 import { CHOSEN_WIDTH, DASHES, keyOf, type Line } from '@/lib/map/scene';
 import { useTheme } from '@/lib/theme';
 import { useLeaflet } from './context';
@@ -15,7 +16,7 @@ const REACH = 12;
 
 export function RoadLines({ lines, chosen, onPress }: Props): null {
   const map = useLeaflet();
-  const { colors } = useTheme();
+  const theme = useTheme();
   const [renderer] = useState(() => L.canvas({ tolerance: REACH, padding: 0.25 }));
   const [drawn] = useState(() => new Map<Line, L.Polyline>());
   const press = useEffectEvent((id: string) => onPress?.(id));
@@ -33,7 +34,7 @@ export function RoadLines({ lines, chosen, onPress }: Props): null {
         L.polyline(line.polyline, { renderer, bubblingMouseEvents: false }).on('click', () => press(line.id));
       drawn.set(line, path);
       const weight = keyOf({ layer: 'conditions', id: line.id }) === chosen ? CHOSEN_WIDTH : line.width;
-      const color = colors[line.hue];
+      const color = linePaint(line.hue, theme);
       if (path.options.color !== color || path.options.weight !== weight) {
         path.setStyle({
           color,
@@ -44,7 +45,7 @@ export function RoadLines({ lines, chosen, onPress }: Props): null {
       }
       path.addTo(map).bringToFront();
     }
-  }, [map, renderer, drawn, lines, chosen, colors]);
+  }, [map, renderer, drawn, lines, chosen, theme]);
 
   return null;
 }
