@@ -31,6 +31,12 @@ export async function buildApp(services: Services, log: FastifyBaseLogger): Prom
   // Answers are typed by their schemas and need no second check.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(answerError);
+  // A connection whose request ends after closing began would otherwise be kept alive, and hold up the exit.
+  app.addHook('preClose', (done) => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    app.server.once('close', () => clearInterval(sweep));
+    done();
+  });
   app.setNotFoundHandler((request, reply) => {
     if (webDir && openWebApp(request, reply)) return;
     throw new Refusal(404, 'not_found', 'There is nothing here. /v1/openapi.json lists what is.');
