@@ -25,24 +25,33 @@ export function openAgent(secureContext: SecureContext): Agent {
   });
 }
 
-function retryAfterOf(header: unknown): number | undefined {
-  const wait = /^\s*\d+\s*$/.test(String(header))
-    ? Number(header) * 1000
-    : Date.parse(String(header)) - Date.now();
+function retryAfterOf(header: string): number | undefined {
+  const wait = /^\s*\d+\s*$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
   // Later messages on the same subject wait too, so a wild value is cut short.
   return wait >= 0 ? Math.min(wait, HOUR) : undefined;
 }
 
-export async function post(
+/** A bare handler, since most answers are empty and a stream for each would be wasted. */
+export function post(
   agent: Dispatcher,
   { origin, pathname, search }: URL,
   headers: Record<string, string>,
   body: string | Buffer,
 ): Promise<Answer> {
-  const answer = await agent.request({ origin, path: pathname + search, method: 'POST', headers, body });
-  return {
-    status: answer.statusCode,
-    body: await answer.body.text(),
-    retryAfter: retryAfterOf(answer.headers['retry-after']),
-  };
+  return new Promise((resolve, reject) => {
+    const answer: Answer = { status: 0, body: '', retryAfter: undefined };
+    agent.dispatch(
+      { origin, path: pathname + search, method: 'POST', headers, body },
+      {
+        onRequestStart: () => undefined,
+        onResponseStart(_, status, { 'retry-after': retryAfter }) {
+          answer.status = status;
+          if (typeof retryAfter === 'string') answer.retryAfter = retryAfterOf(retryAfter);
+        },
+        onResponseData: (_, chunk) => (answer.body += chunk.toString()),
+        onResponseEnd: () => resolve(answer),
+        onResponseError: (_, error) => reject(error),
+      },
+    );
+  });
 }

@@ -5,11 +5,11 @@ import { news } from './testing/followers';
 import { sending } from './testing/sending';
 
 /** Whether a queued notice is sent after `change` is made to the store. */
-async function isSent(notice, change = (_db) => undefined, following = {}) {
+async function isSent(notice, change?, following = {}) {
   const world = await sending();
   await world.follow(world.web, 1, following);
   await world.queue(notice);
-  await change(world.store.db)?.execute();
+  await change?.(world.store.db)?.execute();
   await world.start();
   await world.drained();
   return world.web.accepted.length === 1;

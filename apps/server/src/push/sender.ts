@@ -10,7 +10,7 @@ import { type Parcel, screener } from './screening';
 const BATCH = 500;
 const LOOK_EVERY = 1000;
 /** While busy. It is also about how long a sent push stays in the outbox, where a crash would repeat it. */
-const SETTLE_EVERY = 25;
+const SETTLE_EVERY = 50;
 const STOP_WITHIN = 5000;
 
 export interface SenderOptions extends CourierOptions {

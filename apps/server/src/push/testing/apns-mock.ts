@@ -12,7 +12,7 @@ export const appleSays = (status: number, reason: string, more = {}) => ({
 export async function startApnsMock(folder: string) {
   const { publicKey, settings } = appleAccount(folder);
   const server = createSecureServer({ ...loopbackCertificate(), settings: { maxConcurrentStreams: 200 } });
-  const sessions: any[] = [];
+  const sessions = [];
   server.on('session', (session) => sessions.push(session.on('error', () => undefined)));
 
   const mock = await startMock(server, 'https', { status: 200 }, ({ method, url, headers }, body) => {

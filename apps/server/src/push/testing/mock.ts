@@ -1,7 +1,10 @@
 import { createVerify } from 'node:crypto';
 import { once } from 'node:events';
+import type { IncomingHttpHeaders } from 'node:http';
+import type { Socket } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Message } from '@roads/core';
 
 export interface MockAnswer {
   status: number;
@@ -18,9 +21,9 @@ export type Script = MockAnswer | 'hang up' | undefined;
 export interface MockPush {
   address: string;
   /** The product's message, as the phone would read it. */
-  message: any;
-  payload: any;
-  headers: Record<string, any>;
+  message: Message;
+  payload: unknown;
+  headers: IncomingHttpHeaders;
   at: number;
 }
 
@@ -43,7 +46,7 @@ export function verifiedJwt(token: string, algorithm: 'ES256' | 'RS256', key) {
 
 /** Listens on a free loopback port. `stop` also ends the open connections. */
 async function listen(server, scheme: string) {
-  const sockets = new Set<any>();
+  const sockets = new Set<Socket>();
   server.on('connection', (socket) => sockets.add(socket.on('close', () => sockets.delete(socket))));
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
