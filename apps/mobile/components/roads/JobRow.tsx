@@ -30,13 +30,7 @@ export const JobRow = memo(function JobRow({ job, view, onRoute }: Props) {
   const kind = closure && lead.type === 'closure' ? null : TYPE_LOOKS[lead.type];
   const look = lookOfEvent(lead);
   const doubt = lead.unconfirmed ? 'Not in the latest report' : '';
-  const spoken = [
-    `${kind?.word ?? look.word} on ${title}`,
-    closure,
-    schedule,
-    doubt,
-    isTracked ? 'Tracked' : '',
-  ];
+  const spoken = [title, kind?.word ?? '', closure, schedule, doubt, isTracked ? 'Tracked' : ''];
   return (
     <RoadRow
       label={spoken.filter(Boolean).map(asSentence).join(' ')}

@@ -12,6 +12,7 @@ import { type MyRoute, useMyRoutes } from '@/lib/stores/my-routes';
 import { useSettings } from '@/lib/stores/settings';
 import { themedStyles, useTheme } from '@/lib/theme';
 import { openRoute } from './open';
+import { SummaryLine } from './SummaryLine';
 
 const MOST_SHOWN = 8;
 const CARD_WIDTH = 300;
@@ -44,9 +45,7 @@ function Cards({ routes }: { routes: MyRoute[] }): ReactElement {
           >
             <RouteShield routeId={route.id} size={32} />
             <View style={styles.words}>
-              <Text variant={summary.look ? 'label' : 'caption'} numberOfLines={3}>
-                {summary.line}
-              </Text>
+              <SummaryLine summary={summary} numberOfLines={3} />
               {summary.caveat !== '' && (
                 <Text variant="caption" color="yellow">
                   {summary.caveat}

@@ -12,6 +12,7 @@ import { showToast } from '@/lib/toast';
 import { CarNeeds } from './CarNeeds';
 import { openRoute } from './open';
 import { RoadRow } from './RoadRow';
+import { SummaryLine } from './SummaryLine';
 
 export type ListedRoute = Pick<Route, 'id' | 'label'>;
 
@@ -37,7 +38,6 @@ export const RouteRow = memo(function RouteRow({ route, feeds }: { route: Listed
   const stretch = mine?.stretch;
   const report = useMemo(() => reportOn(route.id, feeds, { stretch }), [route.id, feeds, stretch]);
   const summary = summarize(report, feeds.coverage, useTimeView());
-  const isClosed = report.closures.length > 0;
 
   function add(): void {
     addMyRoute(route);
@@ -58,13 +58,7 @@ export const RouteRow = memo(function RouteRow({ route, feeds }: { route: Listed
             {route.label}
             {stretch && <Text variant="caption" color="muted">{`  ${stretchWords(stretch)}`}</Text>}
           </Text>
-          <Text
-            variant={isClosed ? 'label' : 'caption'}
-            color={isClosed ? 'red' : summary.look ? 'text' : 'muted'}
-            numberOfLines={mine ? undefined : 2}
-          >
-            {summary.line}
-          </Text>
+          <SummaryLine summary={summary} numberOfLines={mine ? undefined : 2} />
           {mine && <CarNeeds rules={summary.carNeeds} />}
         </RoadRow>
       </View>

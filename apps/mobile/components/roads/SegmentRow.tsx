@@ -18,8 +18,6 @@ import { CONDITION_LOOKS } from '@/constants/looks';
 import { useTimeView } from '@/lib/clock';
 import { useRegion } from '@/lib/feeds';
 import { isOldReport, reportedAt } from '@/lib/roads/segments';
-import { useSettings } from '@/lib/stores/settings';
-import { showToast } from '@/lib/toast';
 import { formatMileposts, useUnits } from '@/lib/units';
 import { Badges, RoadRow } from './RoadRow';
 
@@ -42,15 +40,17 @@ export const SegmentRow = memo(function SegmentRow({ segment, onRoute }: Props) 
   const look = CONDITION_LOOKS[segment.condition];
   const road = roadWords(segment);
   const place = [onRoute && road === segment.roadway ? '' : road, mileposts].filter(Boolean);
-  const quote = sameWords(segment.agencyText, look.word) ? '' : segment.agencyText;
+  const states = [segment.condition, ...segment.secondary];
+  const addsNothing = states.some((state) => sameWords(segment.agencyText, CONDITION_WORDS[state]));
+  const quote = addsNothing ? '' : segment.agencyText;
   const restrictions = segment.restrictions.map(restrictionWords);
   const isOld = isOldReport(segment, view.now);
   const when = reportedAt(segment);
   const age = isOld ? `Old report, from ${formatTime(when, view)}` : `Updated ${formatAge(when, view.now)}`;
   const doubt = segment.unconfirmed ? 'Not in the latest report' : '';
-  const states = [segment.condition, ...segment.secondary];
   const spoken = [
-    `${states.map((state) => CONDITION_WORDS[state]).join(', ')}: ${[road, segment.name, mileposts].filter(Boolean).join(', ')}`,
+    [segment.name, road, mileposts].filter(Boolean).join(', '),
+    states.map((state) => CONDITION_WORDS[state]).join(', '),
     segment.travelNotAdvised ? 'Travel not advised' : '',
     ...restrictions,
     quote,
@@ -59,11 +59,6 @@ export const SegmentRow = memo(function SegmentRow({ segment, onRoute }: Props) 
   ];
 
   function showOnMap(): void {
-    // The map shows one region, and a push can open a route of another.
-    if (region && region.id !== useSettings.getState().regionId) {
-      useSettings.setState({ regionId: region.id });
-      showToast(`Now showing ${region.name}`);
-    }
     const href = { pathname: '/', params: { segment: segment.id } } as const;
     if (onRoute) router.dismissTo(href);
     else router.navigate(href);

@@ -107,6 +107,21 @@ describe('the places along a route', () => {
     ]);
   });
 
+  it('cover every milepost that reports give for one town, which also tells the ends of a two-way report', () => {
+    const all = roadside(
+      [],
+      [
+        event({ location: 'near Vail', ...miles(184) }),
+        event({ location: 'between Frisco and Vail', ...miles(176, 203) }),
+      ],
+    );
+    const places = landmarksAlong(all, courseOf(ROUTE, all));
+    expect(places.map(({ name, extent }) => [name, extent])).toEqual([
+      ['Vail', [176, 184]],
+      ['Frisco', [203, 203]],
+    ]);
+  });
+
   it('stay a length of road when nothing tells which end is which, and a stretch takes all of it', () => {
     const all = roadside([
       segment({ name: 'Vail Pass', ...miles(195, 180) }),

@@ -33,7 +33,7 @@ function timingOf(event: RoadEvent, now: number, zone: string): Pick<Job, 'group
 const rankOf = ({ group, start }: Pick<Job, 'group' | 'start'>): number =>
   JOB_GROUPS.indexOf(group) * 1e15 + (group === 'now' ? -start : start);
 
-/** One row for each job: what is under way first, newest at the top, then what is soonest. */
+/** One row for each job: what is under way first, closures and then the newest at the top; then what is soonest. */
 export function jobsOf(events: readonly RoadEvent[], now: number, zone: string): Job[] {
   const jobs = [...collect(events, ({ jobId, id, roadway }) => `${jobId ?? id} ${roadway}`)].map(
     ([key, repeats]): Job => {
@@ -42,7 +42,7 @@ export function jobsOf(events: readonly RoadEvent[], now: number, zone: string):
       return { key, lead, repeats, ...timingOf(lead, now, zone) };
     },
   );
-  return ranked(jobs, rankOf);
+  return ranked(ranked(jobs, rankOf), ({ group, lead }) => Number(group !== 'now' || !lead.isFullClosure));
 }
 
 /** Work still to start within seven days, with any prose that may mean so. */

@@ -1,5 +1,5 @@
 import { capitalise, type Direction, eventSpan, segmentSpan, type Span, type Stretch } from '@roads/core';
-import { collect, lowest, ranked } from './collect';
+import { collect, lowest, ranked, type Some } from './collect';
 import { type Course, type Extent, type Roadside, type Spot, spotSpan } from './course';
 
 /** A place that the feeds name along a route. It is a length of road when the name is. */
@@ -17,6 +17,8 @@ interface Named extends Landmark {
 
 const TWO_PLACES = /\bbetween (.+?) and (.+)$|^from (.+?) to (.+)$|^(.+?) to (.+)$/i;
 const NAME_LENGTH = 120;
+/** Along the course. The same name further off is another place, such as a second county line. */
+const TOWN_REACH = 15;
 
 const cleaned = (name: string): string =>
   capitalise(name.replace(/^(?:at|near|in) /i, '')).slice(0, NAME_LENGTH);
@@ -50,6 +52,33 @@ function namesLowEndFirst(
   return heading === -1 ? null : heading === 0;
 }
 
+/** The same, by where another report puts either of its names. */
+function byKnownPlace({ pair, extent }: Named, known: Map<string, Some<Landmark>>): boolean | null {
+  for (const [index, name] of (pair ?? []).entries()) {
+    const [place] = known.get(keyOf(name)) ?? [];
+    if (place) return middle(place) < (extent[0] + extent[1]) / 2 === (index === 0);
+  }
+  return null;
+}
+
+function split({ name, pair, extent, ends }: Named, lowFirst: boolean | null): Landmark[] {
+  if (!pair || lowFirst === null) return [{ name, extent, ends }];
+  return pair.map((each, index) => {
+    const end = lowFirst === (index === 0) ? 0 : 1;
+    return { name: each, extent: [extent[end], extent[end]], ends: [ends[end], ends[end]] };
+  });
+}
+
+/** Reports name their nearest town, so one town comes at several mileposts. It covers them all. */
+function widened([first, ...others]: Some<Landmark>): Landmark {
+  const same: Some<Landmark> = [
+    first,
+    ...others.filter((other) => Math.abs(middle(other) - middle(first)) <= TOWN_REACH),
+  ];
+  const [low, high] = [lowest(same, ({ extent }) => extent[0]), lowest(same, ({ extent }) => -extent[1])];
+  return { name: first.name, extent: [low.extent[0], high.extent[1]], ends: [low.ends[0], high.ends[1]] };
+}
+
 /** Each name once, in the order of the course. */
 export function landmarksAlong({ segments, events, cameras }: Roadside, course: Course): Landmark[] {
   const named = (words: string, span: Span, direction: Direction): Named[] => {
@@ -67,18 +96,16 @@ export function landmarksAlong({ segments, events, cameras }: Roadside, course: 
     rows.flatMap((row) => row.pair?.map((name) => ({ key: keyOf(name), row })) ?? []),
     ({ key }) => key,
   );
-  const places = rows.flatMap((row): Landmark[] => {
-    const lowFirst = row.pair && namesLowEndFirst(row, mentions, course);
-    if (!row.pair || lowFirst === null) return [{ name: row.name, extent: row.extent, ends: row.ends }];
-    return row.pair.map((name, index) => {
-      const end = lowFirst === (index === 0) ? 0 : 1;
-      return { name, extent: [row.extent[end], row.extent[end]], ends: [row.ends[end], row.ends[end]] };
-    });
-  });
-  return ranked(
-    [...collect(places, ({ name }) => keyOf(name)).values()].map(([first]) => first),
-    middle,
+  const settled = rows.map((row) => ({ row, lowFirst: row.pair && namesLowEndFirst(row, mentions, course) }));
+  const sure = collect(
+    settled.flatMap(({ row, lowFirst }) => (row.pair && lowFirst === null ? [] : split(row, lowFirst))),
+    ({ name }) => keyOf(name),
   );
+  const unsure = settled.flatMap(({ row, lowFirst }) =>
+    row.pair && lowFirst === null ? split(row, byKnownPlace(row, sure)) : [],
+  );
+  const places = collect([...[...sure.values()].flat(), ...unsure], ({ name }) => keyOf(name));
+  return ranked([...places.values()].map(widened), middle);
 }
 
 /** All of both places and the road between them, whichever was chosen first. */

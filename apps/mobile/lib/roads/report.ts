@@ -44,9 +44,15 @@ export function concerning<T extends Post['source']>(
   return rows.filter((row) => affectsDirection(row.direction, direction) && inStretch(spanOf(row), stretch));
 }
 
+/** " at Vail Pass", but " from Vail to Frisco" for a section that is named by its two ends. */
+export function sectionWords(name: string): string {
+  const words = placeWords(name);
+  return words === ` at ${name}` && name.includes(' to ') ? ` from ${name}` : words;
+}
+
 const postOf = (source: Post['source'], direction = source.direction): Post => ({
   direction,
-  where: placeWords(isSegment(source) ? source.name : source.location),
+  where: isSegment(source) ? sectionWords(source.name) : placeWords(source.location),
   source,
 });
 
@@ -75,6 +81,21 @@ function eventChains(event: RoadEvent): ChainPost[] {
   return [
     { ...postOf(event), level: TYPE_WORDS.chain_control, vehicles: 'all', requirement: event.description },
   ];
+}
+
+/** An agency may report one closure or rule twice: as an incident, and on the section where that lies. */
+export function withoutEchoes<T extends Post>(posts: T[]): T[] {
+  const told = posts.flatMap((post) => (isSegment(post.source) ? [] : [{ ...post, ...spanOf(post.source) }]));
+  return posts.filter(({ source, direction }) => {
+    if (!isSegment(source)) return true;
+    const { miles } = spanOf(source);
+    return !told.some(
+      (event) =>
+        (event.direction === direction || event.direction === 'both') &&
+        Math.min(...event.miles) <= Math.max(...miles) &&
+        Math.max(...event.miles) >= Math.min(...miles),
+    );
+  });
 }
 
 export function routeReport(

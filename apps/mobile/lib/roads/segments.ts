@@ -7,6 +7,7 @@ import {
   segmentSpan,
 } from '@roads/core';
 import { collect, ranked } from './collect';
+import { courseOf, inRoadOrder } from './course';
 
 /** Crews report at least once a shift in winter weather, so a report older than this may have been left. */
 const OLD_AFTER = 12 * HOUR;
@@ -20,16 +21,22 @@ export function isOldReport(segment: ConditionSegment, now: number): boolean {
   return now - Date.parse(reportedAt(segment)) > OLD_AFTER;
 }
 
-/** By route, with local roads last, and along each by milepost or else from the south and west. */
+/** By route and then in road order, with local roads last. */
 export function inRouteOrder(segments: readonly ConditionSegment[]): ConditionSegment[] {
   const byRoute = collect(segments, ({ routeId }) => routeId);
   const routeIds = [...byRoute.keys()].filter((id) => id !== null).sort(compareRouteIds);
-  return [...routeIds, null].flatMap((id) =>
-    ranked(byRoute.get(id) ?? [], (segment) => {
-      const { miles, points } = segmentSpan(segment);
-      return miles.length > 0 ? Math.min(...miles) : (points[1]?.[0] ?? 0) + (points[1]?.[1] ?? 0);
-    }),
-  );
+  const numbered = routeIds.flatMap((id) => {
+    const rows = byRoute.get(id) ?? [];
+    // A few points of each line are enough to order them, and keep a whole state quick.
+    const outlines = rows.map((row) => ({ ...row, polyline: segmentSpan(row).points }));
+    return inRoadOrder(
+      rows,
+      segmentSpan,
+      courseOf(id, { segments: outlines, events: [], cameras: [] }),
+      null,
+    );
+  });
+  return [...numbered, ...(byRoute.get(null) ?? [])];
 }
 
 /** Worst first. A segment is only under its own worst condition, so icy never takes in icy spots. */

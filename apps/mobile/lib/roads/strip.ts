@@ -2,7 +2,7 @@ import { compareConditions, type Condition, type IncidentType, type Stretch } fr
 import { lowest, ranked } from './collect';
 import { type Course, type Extent, type Heading, spotSpan } from './course';
 import type { Landmark } from './landmarks';
-import { type Post, type RouteReport, spanOf } from './report';
+import { type Post, type RouteReport, spanOf, withoutEchoes } from './report';
 
 interface Band {
   from: number;
@@ -96,8 +96,8 @@ export function stripLayout(
 
   const pins: StripLayout['pins'] = [];
   const gravestFirst = [
-    ...report.closures.map(({ source }) => [source, 'closure'] as const),
-    ...report.chains.map(({ source }) => [source, 'chain_control'] as const),
+    ...withoutEchoes(report.closures).map(({ source }) => [source, 'closure'] as const),
+    ...withoutEchoes(report.chains).map(({ source }) => [source, 'chain_control'] as const),
     ...ranked(report.incidents, ({ type }) => Number(type === 'construction')).map(
       (event) => [event, event.type] as const,
     ),
@@ -114,6 +114,6 @@ export function stripLayout(
 
   const low = stretch?.from.name ?? endName(landmarks, shown, 0, course);
   const high = stretch?.to.name ?? endName(landmarks, shown, 1, course);
-  const hasGaps = bands.reduce((left, { from, to }) => left - (to - from), 1) > 0.5 / STEPS;
+  const hasGaps = bands.reduce((left, { from, to }) => left - (to - from), 1) >= THINNEST_STEPS / STEPS;
   return { bands, hasGaps, pins, endNames: backward ? [high, low] : [low, high], unplaced: unplaced.size };
 }

@@ -12,12 +12,15 @@ const feed = (fields = {}) => ({
   ...fields,
 });
 const absent = (status) => ({ status, asOf: undefined, complete: false });
-const summary = (events, segments, options = {}, conditions = {}) =>
-  summarize(
+function summary(events, segments, options = {}, conditions = {}) {
+  const found = summarize(
     routeReport(events, segments, options),
     coverageOf({ incidents: feed(), conditions: feed(conditions) }),
     VIEW,
   );
+  return { ...found, line: found.parts.join(' · ') };
+}
+
 const closure = (fields) => event({ type: 'closure', isFullClosure: true, ...fields });
 const chains = (level, vehicles, requirement = 'Chains on.') =>
   event({ type: 'chain_control', chainRule: { level, vehicles, requirement } });
@@ -59,6 +62,16 @@ describe("a route's line", () => {
     });
     expect(summary([], [pass]).line).toBe('Closed eastbound at Vail Pass · snow');
     expect(summary([], [pass], { direction: 'WB' }).line).toBe('Snow');
+  });
+
+  it('says once what an incident and its section both report', () => {
+    const restrictions = [{ direction: 'both', kind: 'chains', text: 'R-2: Chains on.' }];
+    const shut = (name, at) => segment({ name, condition: 'closed', restrictions, ...at });
+    const segments = [shut('Vail to Frisco', miles(176, 203)), shut('Limon to Genoa', miles(359, 363))];
+    expect(summary([closure(miles(190)), chains('R-2', 'all')], segments)).toMatchObject({
+      line: 'Closed at Vail Pass, and from Limon to Genoa · chains required',
+      carNeeds: ['R-2: Chains on.'],
+    });
   });
 
   it('covers only the stretch, and whatever has no known position', () => {

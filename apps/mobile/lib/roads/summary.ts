@@ -13,11 +13,11 @@ import {
 import { CONDITION_LOOKS, type Look, TYPE_LOOKS } from '@/constants/looks';
 import { collect, type Some } from './collect';
 import { type Coverage, doubtWords } from './coverage';
-import type { ChainPost, Post, RouteReport } from './report';
+import { type ChainPost, type Post, type RouteReport, withoutEchoes } from './report';
 
 export interface RouteSummary {
-  /** "Closed at Vail Pass · chains required · icy" */
-  line: string;
+  /** "Closed at Vail Pass", "chains required", "icy": one line, with the gravest first. */
+  parts: string[];
   /** The gravest thing in the line; null when it reports no problem. */
   look: Look | null;
   /** Why the line may not be the whole story, where the line doesn't say so itself. */
@@ -47,7 +47,7 @@ export function placesWords(posts: Post[]): string[] {
 }
 
 function closedWords(closures: Post[]): string {
-  const places = placesWords(closures);
+  const places = placesWords(withoutEchoes(closures));
   const unnamed = places.length - NAMED_CLOSURES;
   const more = unnamed > 0 ? [`in ${plural(unnamed, 'more place')}`] : [];
   const parts = [...places.slice(0, NAMED_CLOSURES), ...more];
@@ -55,10 +55,13 @@ function closedWords(closures: Post[]): string {
   return `closed ${[...parts, parts.length > 0 ? `and ${last}` : last].join(', ')}`;
 }
 
+const ruleWords = ({ level, requirement }: ChainPost): string =>
+  [level, requirement].filter(Boolean).join(': ');
+
 /** Each different rule once, with every report of it. A rule for all vehicles is under `cars`. */
 export function chainRules(chains: ChainPost[], who: 'cars' | 'trucks'): Some<ChainPost>[] {
   const binding = chains.filter(({ vehicles }) => (vehicles === 'commercial') === (who === 'trucks'));
-  return [...collect(binding, ({ level, requirement }) => `${level} ${requirement}`.toLowerCase()).values()];
+  return [...collect(binding, (post) => ruleWords(post).toLowerCase()).values()];
 }
 
 function chainsWords(chains: ChainPost[]): string {
@@ -90,16 +93,14 @@ function findings({ closures, chains, incidents, segments }: RouteReport): Findi
     found.push([whole ? 'conditions unknown' : 'some conditions unknown', CONDITION_LOOKS.unknown]);
   } else if (worst) found.push([CONDITION_WORDS[worst].toLowerCase(), CONDITION_LOOKS[worst]]);
 
-  const [first, ...others] = incidents;
-  if (first && others.every(({ type }) => type === first.type) && first.type !== 'other') {
-    const word = TYPE_WORDS[first.type].toLowerCase();
-    found.push([
-      others.length === 0 ? word : `${word} (${plural(incidents.length, 'report')})`,
-      TYPE_LOOKS[first.type],
-    ]);
+  const [first, another] = incidents;
+  if (first && incidents.every(({ type }) => type === 'construction')) {
+    found.push([plural(incidents.length, 'work zone'), TYPE_LOOKS.construction]);
+  } else if (first && !another) {
+    found.push([TYPE_WORDS[first.type].toLowerCase(), TYPE_LOOKS[first.type]]);
   } else if (first) {
-    const isOther = closures.length + chains.length > 0;
-    found.push([plural(incidents.length, isOther ? 'other incident' : 'incident'), TYPE_LOOKS.hazard]);
+    const noun = closures.length + chains.length > 0 ? 'other incident' : 'incident';
+    found.push([plural(incidents.length, noun), TYPE_LOOKS.hazard]);
   }
   return found;
 }
@@ -108,15 +109,13 @@ export function summarize(report: RouteReport, coverage: Coverage, view: TimeVie
   const found = findings(report);
   const doubt = doubtWords(coverage, view);
   if (found[0]) {
-    const line = capitalise(found.map(([words]) => words).join(' · '));
-    const carNeeds = chainRules(report.chains, 'cars').map(([{ level, requirement }]) =>
-      [level, requirement].filter(Boolean).join(': '),
-    );
-    return { line, carNeeds, look: found[0][1], caveat: coverage.status === 'loading' ? '' : doubt };
+    const parts = found.map(([words], index) => (index === 0 ? capitalise(words) : words));
+    const carNeeds = chainRules(report.chains, 'cars').map(([rule]) => ruleWords(rule));
+    return { parts, carNeeds, look: found[0][1], caveat: coverage.status === 'loading' ? '' : doubt };
   }
   const clear =
     doubt === '' && coverage.asOf && `No reported problems as of ${formatTime(coverage.asOf, view)}`;
-  return { line: clear || doubt, look: null, caveat: '', carNeeds: [] };
+  return { parts: [clear || doubt], look: null, caveat: '', carNeeds: [] };
 }
 
 export const stretchWords = ({ from, to }: Stretch): string => `${from.name} to ${to.name}`;
@@ -127,7 +126,7 @@ export function spokenSummary(
   summary: RouteSummary,
 ): string {
   const name = route.stretch ? `${route.label}, ${stretchWords(route.stretch)}` : route.label;
-  return [name, summary.line.replaceAll(' · ', ', '), ...summary.carNeeds, summary.caveat]
+  return [name, summary.parts.join(', '), ...summary.carNeeds, summary.caveat]
     .filter(Boolean)
     .map(asSentence)
     .join(' ');

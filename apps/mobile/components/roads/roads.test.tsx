@@ -1,0 +1,59 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useMyRoutes } from '@/lib/stores/my-routes';
+import { useSettings } from '@/lib/stores/settings';
+import { advance, renderApp } from '@/testing/render-app';
+
+const rows = (name) => screen.queryAllByRole('button', { name });
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advance();
+}
+const followed = () => useMyRoutes.getState().routes;
+
+beforeEach(async () => {
+  await useMyRoutes.ready;
+  useMyRoutes.setState({ routes: [] });
+});
+
+it('acceptance check 10: filtering road conditions to icy shows only icy segments', async () => {
+  const app = await renderApp('/roads');
+  await press('Conditions');
+  const isIcy = /\. Icy[.,]/;
+  expect(rows(/Updated|Old report/).length).toBeGreaterThan(rows(isIcy).length);
+  expect(screen.getByRole('button', { name: /^Icy spots, \d+$/ })).toBeOnTheScreen();
+
+  const count = Number(
+    /\d+/.exec(screen.getByRole('button', { name: /^Icy, \d+$/ }).props.accessibilityLabel)[0],
+  );
+  await press(/^Icy, \d+$/);
+  expect(count).toBeGreaterThan(0);
+  expect(rows(/Updated|Old report/)).toHaveLength(count);
+  expect(rows(isIcy)).toHaveLength(count);
+
+  fireEvent.press(rows(isIcy)[0]);
+  await advance();
+  expect(app.getPathname()).toBe('/');
+});
+
+it('finds a route by its number, adds it to My routes and opens its page', async () => {
+  const app = await renderApp('/roads');
+  fireEvent.changeText(screen.getByRole('searchbox'), 'interstate 80');
+  await advance();
+  expect(rows(/^US-50\./)).toHaveLength(0);
+  await press('Add I-80 to My routes');
+  expect(followed()).toEqual([{ id: 'sample:I-80', label: 'I-80', alerts: true }]);
+  await press(/^I-80\./);
+  expect(app.getPathname()).toBe('/route/sample:I-80');
+  expect(screen.getByRole('img', { name: /^Diagram of the road from/ })).toBeOnTheScreen();
+});
+
+it('opens a route of a region that is not on show, and leaves the region as it was', async () => {
+  await renderApp('/route/sample:i80', { regionId: 'co' });
+  expect(screen.getByRole('img', { name: /^Diagram of the road from/ })).toBeOnTheScreen();
+  expect(useSettings.getState().regionId).toBe('co');
+});
+
+it.each(['sample:I-999', 'zz:I-80', 'nonsense'])('claims nothing about the unknown route %s', async (id) => {
+  await renderApp(`/route/${id}`);
+  expect(screen.getByText('Route not found')).toBeOnTheScreen();
+});
