@@ -10,6 +10,8 @@ export interface Reading {
   broken: { id: string | null; why: string }[];
   /** How many rows were left out on purpose, by reason. */
   skipped: Record<string, number>;
+  /** Ids that the provider says are over, where it can't tell whether they ever began. Only known ones end. */
+  cleared?: string[];
 }
 
 export interface Skip {

@@ -84,7 +84,12 @@ export function stepEvent(
       : { entry: before, revision: null };
   }
   const known = before?.record;
-  const record = recordFrom(report, known, context);
+  // An id that returns long after it ended, as with the next storm's chains, has a start of its own.
+  const record = recordFrom(
+    report,
+    reasonFor(before, false, now) === 'reported' ? undefined : known,
+    context,
+  );
   const edits = known ? editsBetween(known, record, context) : [];
   const restamped = context.stampsAreChanges === true && stampAdvanced(known, report.confirmedAt);
   const reason = report.endReason ? 'ended' : reasonFor(before, edits.length > 0 || restamped, now);

@@ -92,6 +92,7 @@ export function reconcile(
   const poll: GoodPoll = { ok: true, health, writes: [], history: [], announcements: [] };
   const reports = byKey(reading.reports);
   const brokenIds = new Set(reading.broken.map(({ id }) => id));
+  const clearedIds = new Set(reading.cleared);
 
   function whenUnreported(before: Entry): Step {
     if (before.endedAt !== null) {
@@ -99,6 +100,7 @@ export function reconcile(
         entry: now - before.endedAt > (before.kind === 'event' ? KEEP_FOR : PEAK_MEMORY) ? undefined : before,
       };
     }
+    if (before.kind === 'event' && clearedIds.has(before.record.id)) return endEvent(before, 'cleared', now);
     if (brokenIds.has(before.record.id)) return { entry: withDoubt({ ...before, misses: 0 }, false) };
     if (health.collapse) return { entry: withDoubt(before, true) };
     return whenMissed(before, fleeting ? 1 : MISSES_TO_END, now);
