@@ -14,9 +14,9 @@ test('a row is its attributes and its innermost elements', async () => {
 
 test('a document cut off at any point is refused', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.nat(WHOLE.length - 1), (length) =>
-      expect(read(WHOLE.slice(0, length))).rejects.toThrow(),
-    ),
+    fc.asyncProperty(fc.nat(WHOLE.length - 1), async (length) => {
+      await expect(read(WHOLE.slice(0, length))).rejects.toThrow();
+    }),
   );
 });
 
