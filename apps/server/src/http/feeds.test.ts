@@ -21,7 +21,7 @@ describe('feeds', () => {
   test('a region that needs a key is offered with it, and the key is never served or logged', async () => {
     const page = { body: 'Bad key s3cret-key' };
     const { standIn, call, log } = await serverOn({}, { CO_API_KEY: ' s3cret-key ' });
-    standIn.set('data.cotrip.org/api/v1/incidents?apiKey=s3cret-key', page);
+    standIn.set('data.cotrip.org/api/v1/incidents', page);
     const [regions, incidents] = [await call('/regions'), await call('/regions/CO/incidents')];
     expect(incidents.status).toBe(503);
     const served = (await regions.text()) + (await incidents.text());

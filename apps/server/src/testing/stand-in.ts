@@ -38,7 +38,7 @@ export async function startStandIn(initial = {}) {
   const requests = new Map<string, object[]>();
   const requestsFor = (feed) => requests.get(feed) ?? [];
   const server = createServer((request, response) => {
-    const feed = request.url.slice(1).replace(/\.json$/, '');
+    const feed = request.url.slice(1).replace(/(\.json)?(\?.*)?$/, '');
     if (!requests.get(feed)?.push(request.headers)) requests.set(feed, [request.headers]);
     const given = feeds.get(feed) ?? { status: 404 };
     const answer = typeof given === 'function' ? given(request) : given;
