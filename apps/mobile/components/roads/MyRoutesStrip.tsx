@@ -5,8 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Chip, ChipRow, RouteShield, Text, Touchable } from '@/components/ui';
 import { COLUMN, RADIUS, SPACE } from '@/constants/layout';
 import { useTimeView } from '@/lib/clock';
-import { ranked } from '@/lib/roads/collect';
-import { reportOn, useRoadFeeds } from '@/lib/roads/feeds';
+import { closedFirst, reportOn, useRoadFeeds } from '@/lib/roads/feeds';
 import { spokenSummary, summarize } from '@/lib/roads/summary';
 import { type MyRoute, useMyRoutes } from '@/lib/stores/my-routes';
 import { useSettings } from '@/lib/stores/settings';
@@ -24,17 +23,11 @@ function Cards({ routes }: { routes: MyRoute[] }): ReactElement {
   const view = useTimeView();
   const room = Math.min(useWindowDimensions().width, COLUMN) - 2 * SPACE.lg;
   const width = routes.length === 1 ? room : Math.min(CARD_WIDTH, room - SPACE.xl);
-  const reports = routes.map((route) => ({
-    route,
-    report: reportOn(route.id, feeds, {
-      stretch: route.stretch,
-    }),
-  }));
-  // A closure must not wait off the edge of the screen.
-  const shown = ranked(reports, ({ report }) => (report.closures.length > 0 ? 0 : 1)).slice(0, MOST_SHOWN);
+  const shown = closedFirst(routes, feeds).slice(0, MOST_SHOWN);
   return (
     <ChipRow label="My routes" bleed>
-      {shown.map(({ route, report }) => {
+      {shown.map((route) => {
+        const report = reportOn(route.id, feeds, { stretch: route.stretch });
         const summary = summarize(report, feeds.coverage, view);
         return (
           <Touchable

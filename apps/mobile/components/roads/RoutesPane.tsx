@@ -2,7 +2,7 @@ import { regionOf, roadSearch, type Route } from '@roads/core';
 import { type ReactElement, useMemo } from 'react';
 import { EmptyState, FeedPlaceholder, FeedStatus } from '@/components/ui';
 import { useFeed, useRegion } from '@/lib/feeds';
-import { onRoute, useRoadFeeds } from '@/lib/roads/feeds';
+import { closedFirst, onRoute, useRoadFeeds } from '@/lib/roads/feeds';
 import { useMyRoutes } from '@/lib/stores/my-routes';
 import { useSettings } from '@/lib/stores/settings';
 import { type Group, GroupedList } from './GroupedList';
@@ -41,7 +41,12 @@ export function RoutesPane({ query }: { query: string }): ReactElement {
     const others = (listed.rows ?? []).filter((route) => !myIds.has(route.id) && found(route));
     const invite = here.length === 0 && query === '' && others.length > 0;
     return [
-      { title: 'My routes', rows: here.filter(found), count: null, note: invite ? NO_ROUTES : undefined },
+      {
+        title: 'My routes',
+        rows: closedFirst(here.filter(found), feeds),
+        count: null,
+        note: invite ? NO_ROUTES : undefined,
+      },
       {
         title: 'My routes elsewhere',
         rows: myRoutes.filter((route) => !here.includes(route) && found(route)),

@@ -47,6 +47,17 @@ it('finds a route by its number, adds it to My routes and opens its page', async
   expect(screen.getByRole('img', { name: /^Diagram of the road from/ })).toBeOnTheScreen();
 });
 
+it("saves a route's alerts and its conditions opt-in, and removes it", async () => {
+  await renderApp('/route/sample:I-80');
+  await press('Add to My routes');
+  fireEvent.press(screen.getByRole('switch', { name: /^Conditions alerts/ }));
+  expect(followed()).toMatchObject([{ id: 'sample:I-80', alerts: true, conditions: true }]);
+  fireEvent.press(screen.getByRole('switch', { name: /^Alerts/ }));
+  expect(followed()).toMatchObject([{ alerts: false }]);
+  await press('Remove from My routes');
+  expect(followed()).toEqual([]);
+});
+
 it('opens a route of a region that is not on show, and leaves the region as it was', async () => {
   await renderApp('/route/sample:i80', { regionId: 'co' });
   expect(screen.getByRole('img', { name: /^Diagram of the road from/ })).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import type { ConditionSegment, RoadEvent, RouteOptions } from '@roads/core';
 import { useMemo } from 'react';
 import { useFeed } from '@/lib/feeds';
-import { collect } from './collect';
+import { collect, ranked } from './collect';
 import { type Coverage, coverageOf } from './coverage';
 import { type RouteReport, routeReport } from './report';
 
@@ -35,4 +35,9 @@ export function useRoadFeeds(regionId?: string): RoadFeeds {
 
 export function reportOn(routeId: string, feeds: RoadFeeds, options: RouteOptions): RouteReport {
   return routeReport(onRoute(feeds.incidents, routeId), onRoute(feeds.segments, routeId), options);
+}
+
+/** A closure must not wait off the edge of the screen. */
+export function closedFirst<T extends RouteOptions & { id: string }>(routes: T[], feeds: RoadFeeds): T[] {
+  return ranked(routes, ({ id, stretch }) => (reportOn(id, feeds, { stretch }).closures.length > 0 ? 0 : 1));
 }
