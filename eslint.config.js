@@ -61,6 +61,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
   layer(['packages/*/src/**'], '^(node:|react|@roads/(server|mobile))', 'Shared packages are pure.'),
   layer(['apps/mobile/components/**'], '^@/app/|\\.\\./app/', 'Routes import components, never the reverse.'),
   layer(

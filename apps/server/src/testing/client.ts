@@ -1,14 +1,16 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { INCIDENT_TYPES } from '@roads/core';
 
-export const tracking = (events) =>
+export const tracking = (events: { id: string; updatedAt: string }[]) =>
   events.map(({ id, updatedAt }) => ({ incidentId: id, lastSeenUpdatedAt: updatedAt }));
 
-/** Calls a server's API as the app would. */
-export function clientOf(url) {
-  const call = (path, options?) => fetch(`${url}/v1${path}`, options);
+type Changes = { prefs?: object; [field: string]: unknown };
 
-  async function read(path, options?) {
+/** Calls a server's API as the app would. */
+export function clientOf(url: string) {
+  const call = (path: string, options?: RequestInit) => fetch(`${url}/v1${path}`, options);
+
+  async function read(path: string, options?: RequestInit): Promise<any> {
     const response = await call(path, options);
     if (response.status !== 200) throw new Error(`GET ${path}: ${response.status} ${await response.text()}`);
     return response.json();
@@ -26,13 +28,13 @@ export function clientOf(url) {
       ...rest,
       prefs: { enabled: true, routes: [], types: INCIDENT_TYPES, quietStart: null, quietEnd: null, ...prefs },
     };
-    const put = (changes = {}) =>
+    const put = (changes: Changes = {}) =>
       call(path, {
         method: 'PUT',
         headers: { ...headers, 'content-type': 'application/json' },
         body: JSON.stringify({ ...state, ...changes, prefs: { ...state.prefs, ...changes.prefs } }),
       });
-    async function save(changes = {}) {
+    async function save(changes: Changes = {}) {
       const response = await put(changes);
       if (!response.ok) throw new Error(`PUT ${path}: ${response.status} ${await response.text()}`);
       return response.json();

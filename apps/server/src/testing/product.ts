@@ -1,8 +1,9 @@
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
+import type { StoreAddress } from '../db/store';
 import { clientOf } from './client';
 import { until } from './stand-in';
 
@@ -22,7 +23,7 @@ export async function freePort() {
  */
 export async function startProduct(
   standIn: { url: string },
-  { dataDir, databaseUrl },
+  { dataDir, databaseUrl }: StoreAddress,
   settings = {},
   entry = ['--import', 'tsx', MAIN],
 ) {
@@ -39,13 +40,13 @@ export async function startProduct(
     ...settings,
   };
   const client = clientOf(`http://127.0.0.1:${port}`);
-  let child;
+  let child: ChildProcess;
   let log = '';
 
   async function start() {
     child = spawn(process.execPath, entry, { env, stdio: ['ignore', 'pipe', 'pipe'] });
     for (const stream of [child.stdout, child.stderr])
-      stream.on('data', (text) => (log = (log + text).slice(-200_000)));
+      stream?.on('data', (text) => (log = (log + text).slice(-200_000)));
     const healthy = () => {
       if (child.exitCode !== null) throw new Error(`the server exited: ${log.slice(-2000)}`);
       return client.call('/health').then(
@@ -57,7 +58,7 @@ export async function startProduct(
   }
 
   /** Answers with the exit code. */
-  async function kill(signal = 'SIGKILL') {
+  async function kill(signal: NodeJS.Signals = 'SIGKILL') {
     if (child.exitCode === null && child.signalCode === null) {
       child.kill(signal);
       await once(child, 'close');

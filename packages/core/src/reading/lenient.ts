@@ -4,9 +4,9 @@ import { toInstant } from '../time';
 /** Schemas for values as agencies really write them: numbers as text, any letter case, blanks for null. */
 
 const isBlank = (value: unknown): boolean =>
-  value == null || (typeof value === 'string' && value.trim() === '');
+  value == null || (typeof value === 'string' && /^(?:n\/a)?$/i.test(value.trim()));
 
-/** Null for an absent or blank value. */
+/** Null for an absent or blank value, or "N/A". */
 export function orNull<T extends z.ZodType>(schema: T): z.ZodType<z.output<T> | null> {
   return z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable());
 }

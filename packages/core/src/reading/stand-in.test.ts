@@ -32,6 +32,7 @@ test('a row as people type it reads the same as a clean one', () => {
     startAt: '2026-01-05 00:00',
     updatedAt: 1767600600,
     plannedEndAt: '',
+    lanesAffected: 'n/a',
     isFullClosure: 'TRUE',
     status: 'Active',
     dispatcher: 'not to be served',
