@@ -91,7 +91,7 @@ function locationOf(row: NightRow, routeId: string | null, site: Site): string {
       spellOut(
         name
           .replace(/ (?:\/|-|\().*/, '')
-          .replace(/\bRoute \d+\b/g, (named) => parseRoad(named, site.naming).roadway),
+          .replace(/\b(?:Route|Rte) \d+\b/g, (named) => parseRoad(named, site.naming).roadway),
       ) || []
     );
   });

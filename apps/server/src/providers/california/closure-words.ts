@@ -94,7 +94,7 @@ export function closureWords(
   const shut = shutsFacility(facts.typeOfClosure);
   const isFullClosure = shut && facility === THE_ROAD;
   const why = facts.typeOfWork && ` for ${workWords(facts.typeOfWork)}`;
-  const delay = facts.estimatedDelay ? ` Expect a ${facts.estimatedDelay}-minute delay.` : '';
+  const delay = facts.estimatedDelay ? ` Expected delay: ${facts.estimatedDelay} min.` : '';
   return {
     type: isFullClosure ? 'closure' : 'construction',
     description: asSentence(effectWords(facts, facility, poll) + why) + delay,

@@ -23,7 +23,8 @@ function crossRoad(text: string, naming: RoadNaming): string {
   const name = text
     .replace(/\(.*|,.*| - .*/, '')
     .replace(/(?: +(?:o[fn]r|con|[nsew][ob]?))+ *$/i, '')
-    .trim();
+    .trim()
+    .replace(/(?<= (?:Ave|Blvd|Dr|Rd|St)) [A-Z][a-z]$/, '');
   const routes = name.match(ROUTE) ?? [];
   const first = routes.length > 1 ? name.replace(/(\d) .*/, '$1') : name;
   return spellOut(first).replace(ROUTE, (route) => parseRoad(route, naming).roadway);
@@ -31,7 +32,7 @@ function crossRoad(text: string, naming: RoadNaming): string {
 
 /** Of "Sr91 E Us101 S Con", the road that it leaves: "Sr91 E". */
 function mainRoad(text: string, naming: RoadNaming): Road {
-  const name = text.replace(HOUSE_NUMBER, '').trim();
+  const name = text.replace(HOUSE_NUMBER, '').replace(/`/g, '').trim();
   const [, marked] = MILE_MARKER.exec(name) ?? [];
   const road = parseRoad(marked ?? name, naming);
   return road.routeId ? road : { ...road, roadway: unshout(name.replace(/(?: [nsew])? o[fn]r$/i, ' ramp')) };

@@ -9,8 +9,8 @@ export function stampOf(date: string, time: string, zone: string): string | null
 
 const STARTS = /\bStarts ([a-z]+day),? ([a-z]+) (\d{1,2})\b/i;
 const START_FORMAT = DateTime.buildFormatParser('MMMM d yyyy h:mm a', { locale: 'en-US' });
-/** Nearest first. A date falls on the same weekday only every five years or more. */
-const YEARS_FROM_ISSUE = [0, 1, -1, -2, 2, -3, -4, -5, -6];
+/** Likeliest first. A date falls on the same weekday only every five years or more. */
+const YEARS_FROM_ISSUE = [0, 1, -1, -2, -3, 2, -4, -5, -6];
 
 /** The start is given only in the headline, as "Starts Monday November 02", and its weekday fixes the year. */
 export function startOf(
