@@ -1,7 +1,8 @@
 import { isOfType } from '../labels';
+import { RESUME_WINDOW } from '../reconcile/events';
 import { affectsDirection } from '../roads';
 import type { AlertHours, DeviceState, RouteOptions } from '../schemas/device';
-import { INCIDENT_TYPES, type IncidentType } from '../schemas/events';
+import { INCIDENT_TYPES, type IncidentType, type RoadEvent } from '../schemas/events';
 import type { Message } from '../schemas/messages';
 import { eventSpan, inStretch } from '../stretch';
 import type { Announcement } from './announcements';
@@ -65,6 +66,11 @@ export function deliveryFor(announcement: Announcement, listener: Listener, now:
   return notice && { notice, muted: isMuted(notice, listener, now) };
 }
 
+/** Fixed signs give each storm's chains the same id. What was told over a day before one began was of another. */
+function isLaterStorm({ schedule, startAt }: RoadEvent, toldAt: string): boolean {
+  return schedule === null && Date.parse(startAt) - Date.parse(toldAt) > RESUME_WINDOW;
+}
+
 /**
  * Whether an earlier message on the same topic makes this one a repeat: for whoever was `pushed` it, for
  * whoever `received` it even muted, or for nobody.
@@ -75,6 +81,7 @@ export function repeatFor(
 ): 'pushed' | 'received' | null {
   switch (message.reason) {
     case 'new':
+      if (message.incident && isLaterStorm(message.incident, earlier.createdAt)) return null;
       return muted ? 'received' : 'pushed';
     case 'starting':
       return earlier.reason === 'starting' ? 'received' : null;
