@@ -8,7 +8,7 @@ test('a camera is known by its district and image, and a bad row costs only itse
     '1,"Oak Rd, west",I-80,Median,Not Reported,false,https://cams.example/a/oak.jpg\n2,Elm,I-80,,1,true,none\n';
   const { reports, broken, urls } = await readSource('cameras-3', HEADER + rows);
   expect(reports).toMatchObject([
-    { value: { id: 'ca:3-oak.jpg', name: 'Oak Rd, west', direction: 'unknown', mile: null, disabled: true } },
+    { value: { id: 'ca:3-oak', name: 'Oak Rd, west', direction: 'unknown', mile: null, disabled: true } },
   ]);
   expect(broken).toHaveLength(1);
   expect(urls[0]?.pathname).toBe('/data/d3/cctv/cctvStatusD03.csv');

@@ -2,7 +2,7 @@ import { cameraReport, parseRoad, type Reading, readRows, tidy } from '@roads/co
 import { z } from 'zod';
 import type { Site } from '../provider';
 import { maybeNumber } from '../shared/fields';
-import { imageName, imageUrl } from '../shared/images';
+import { imageFile, imageUrl } from '../shared/images';
 import { iowaText } from './fields';
 
 const cameraFeature = z.object({
@@ -58,8 +58,8 @@ export function readCameras(features: unknown[], site: Site): Reading {
       const road = parseRoad(row.Route, site.naming);
       return cameraReport({
         ...road,
-        // A site has up to eight views under one id.
-        id: `${site.id}:${row.COMMON_ID.trim()}-${imageName(row.ImageURL)}`,
+        // A site has up to eight views under one id, and two file names can differ only in case.
+        id: `${site.id}:${row.COMMON_ID.trim()}-${imageFile(row.ImageURL)}`,
         name: nameOf(tidy(row.Desc_), tidy(row.ImageName)) || road.roadway,
         lat: row.latitude,
         lon: row.longitude,
