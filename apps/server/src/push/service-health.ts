@@ -4,7 +4,7 @@ import type { Outcome } from './channel';
 /** A service that is paused or down gets a few pushes this often, and any success resumes it. */
 export const PROBE_EVERY = 5000;
 /** So many installs refused in a row mean that the fault is ours. */
-export const REFUSALS_TO_PAUSE = 5;
+const REFUSALS_TO_PAUSE = 5;
 /** So many failures in a row mean an outage, which the rest of the queue should not run into. */
 const FAILURES_TO_REST = 100;
 
