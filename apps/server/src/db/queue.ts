@@ -38,9 +38,12 @@ export async function nthInstall(db: Sql, audience: Audience, size: number): Pro
   return (await query.execute(db)).rows[0]?.install ?? null;
 }
 
+/** Joined into one value, because the embedded engine takes longer to hand over a row than to find it. */
 export async function listenerIdsIn(db: Sql, audience: Audience): Promise<number[]> {
-  const query = sql<{ listener: number }>`select distinct listener from ${rowsOf(audience)}`;
-  return (await query.execute(db)).rows.map(({ listener }) => listener);
+  const { rows } = await sql<{ ids: string | null }>`
+    select string_agg(cast(listener as text), ',') as ids
+    from (select distinct listener from ${rowsOf(audience)}) as found`.execute(db);
+  return rows[0]?.ids?.split(',').map(Number) ?? [];
 }
 
 /** The notice's id. With `reword`, this wording replaces any that is stored under the same key. */

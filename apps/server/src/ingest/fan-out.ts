@@ -6,7 +6,7 @@ import { inTransaction, type Store } from '../db/store';
 import { deliver, Verdicts } from './deliver';
 
 /** The embedded engine holds the event loop while it works, so a crowd is queued a part at a time. */
-const INSTALLS_AT_ONCE = 4000;
+const INSTALLS_AT_ONCE = 3000;
 const TRANSACTION_MS = 15;
 
 function audienceOf(announcement: Announcement, after: number): Audience {

@@ -1,3 +1,4 @@
+import { deepEqual } from 'fast-equals';
 import type { EventReport } from '../reading/reports';
 import { nextShift, scheduledNow } from '../schedule';
 import type { EndReason, HistoryEntry, RoadEvent } from '../schemas/events';
@@ -71,6 +72,14 @@ function reasonFor(before: EventEntry | undefined, changed: boolean, now: number
   return changed ? 'updated' : null;
 }
 
+/** True of most rows in most polls, and far cheaper to find out than what a traveller would see change. */
+function repeats({ record, misses, endedAt }: EventEntry, report: EventReport): boolean {
+  if (misses > 0 || endedAt !== null || record.unconfirmed || report.schedule) return false;
+  return (Object.keys(report) as (keyof EventReport)[]).every(
+    (field) => field === 'inPlace' || deepEqual(report[field], record[field]),
+  );
+}
+
 /** An event after a poll that reported it. */
 export function stepEvent(
   before: EventEntry | undefined,
@@ -78,6 +87,7 @@ export function stepEvent(
   context: PollContext,
 ): EventStep {
   const { now, zone } = context;
+  if (before && repeats(before, report)) return { entry: before, revision: null };
   if (before && report.endReason) {
     return before.endedAt === null
       ? endEvent(before, report.endReason, now, report)
