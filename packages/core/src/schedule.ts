@@ -54,3 +54,15 @@ export function nextShift(event: Timing, now: number, zone: string): Shift | nul
 export function scheduledNow(event: Timing, now: number, zone: string): boolean {
   return (nextShift(event, now, zone)?.start ?? Infinity) <= now;
 }
+
+/** When the road should be free of it: the end of the shift under way, not of the job's last night. */
+export function expectedEnd(event: Timing, now: number, zone: string): string | null {
+  const shift = nextShift(event, now, zone);
+  if (!shift || shift.start > now) return event.plannedEndAt;
+  let { end } = shift;
+  for (const next of shiftsFrom(event, now, zone)) {
+    if (next.start > end) return iso(end);
+    end = Math.max(end, next.end);
+  }
+  return event.plannedEndAt;
+}

@@ -120,6 +120,13 @@ describe('wording', () => {
     expect(away.messages()[0].body).toBe('Reopening moved from 6:00 AM MST to 8:00 AM MST.');
   });
 
+  test('a nightly closure reopens in the morning, not after its last night', () => {
+    const windows = [0, 24, 48].map((hours) => ({ start: hoursOn(hours), end: hoursOn(hours + 1) }));
+    const { i70, phone } = followed();
+    i70.poll([closure('a', { schedule: { kind: 'windows', windows }, plannedEndAt: hoursOn(49) })]);
+    expect(phone.messages()[0].body).toBe('Two cars spun out. Expected to reopen 6:00 AM.');
+  });
+
   test('a change of chain level says what is now needed', () => {
     const rule = (level, requirement) =>
       crash('a', { type: 'chain_control', chainRule: { level, vehicles: 'all', requirement } });

@@ -3,6 +3,7 @@ import type { Edit } from '../reconcile/edits';
 import type { Revision } from '../reconcile/events';
 import type { PollContext } from '../reconcile/state';
 import { directionWords } from '../roads';
+import { expectedEnd } from '../schedule';
 import type { EndReason, HistoryEntry, RoadEvent } from '../schemas/events';
 import { asSentence, clip } from '../text';
 import { formatTime, type TimeView } from '../time';
@@ -25,15 +26,17 @@ export function inBothZones(
 
 const sentences = (...parts: string[]): string => parts.filter(Boolean).map(asSentence).join(' ');
 
-function endWords({ plannedEndAt, isFullClosure }: RoadEvent, view: TimeView): string {
-  if (plannedEndAt === null) return '';
-  const time = formatTime(plannedEndAt, view);
-  if (Date.parse(plannedEndAt) < view.now) return `Past its planned end of ${time}`;
-  return `${isFullClosure ? 'Expected to reopen' : 'Expected to end'} ${time}`;
+function endWords(event: RoadEvent, view: TimeView): string {
+  const end = expectedEnd(event, view.now, view.zone);
+  if (end === null) return '';
+  const time = formatTime(end, view);
+  if (Date.parse(end) < view.now) return `Past its planned end of ${time}`;
+  return `${event.isFullClosure && event.inEffect ? 'Expected to reopen' : 'Expected to end'} ${time}`;
 }
 
 function movedEnd(before: RoadEvent, after: RoadEvent, view: TimeView): string {
-  const what = after.isFullClosure ? 'Reopening' : 'Planned end';
+  const reopens = after.isFullClosure && expectedEnd(after, view.now, view.zone) === after.plannedEndAt;
+  const what = reopens ? 'Reopening' : 'Planned end';
   if (after.plannedEndAt === null) return `${what} time is no longer given`;
   if (before.plannedEndAt === null) return endWords(after, view);
   return `${what} moved from ${formatTime(before.plannedEndAt, view)} to ${formatTime(after.plannedEndAt, view)}`;
