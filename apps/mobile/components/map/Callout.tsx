@@ -1,6 +1,6 @@
 import { formatAge, type Plow } from '@roads/core';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { openRoute } from '@/components/roads/open';
 import { SegmentRow } from '@/components/roads/SegmentRow';
 import { Button, IconButton, Row } from '@/components/ui';
@@ -46,6 +46,9 @@ function contentOf(
   return segment && { body: <SegmentRow segment={segment} />, road: segment };
 }
 
+/** It scrolls before it takes over half of the map, except where that would leave nothing to read. */
+const LEAST_HEIGHT = 220;
+
 interface Props {
   choice: Choice;
   feeds: MapFeeds;
@@ -58,11 +61,17 @@ interface Props {
  */
 export function Callout({ choice, feeds, onClose }: Props): ReactElement | null {
   const styles = useStyles();
+  const maxHeight = Math.max(LEAST_HEIGHT, useWindowDimensions().height * 0.45);
   const content = contentOf(choice, feeds);
   if (!content) return null;
   const { roadway, routeId } = content.road ?? {};
   return (
-    <View role="region" aria-label="Selected on the map" aria-live="polite" style={styles.callout}>
+    <View
+      role="region"
+      aria-label="Selected on the map"
+      aria-live="polite"
+      style={[styles.callout, { maxHeight }]}
+    >
       <IconButton floating icon="close" color="text" label="Close" onPress={onClose} style={styles.close} />
       <View style={styles.card}>
         <ScrollView>{content.body}</ScrollView>

@@ -25,7 +25,7 @@ export function CameraPreview({ camera }: { camera: Camera }): ReactElement {
         ) : (
           <Image
             source={imageUrl}
-            alt=""
+            accessibilityLabel={`The view at ${name}`}
             cachePolicy="none"
             onError={() => setFailed(true)}
             style={StyleSheet.absoluteFill}

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { requestForegroundPermissionsAsync } from 'expo-location';
 import { addNetworkStateListener } from 'expo-network';
 import { backend, BackendError } from '@/lib/api';
@@ -11,19 +11,27 @@ import { advance, renderApp } from '@/testing/render-app';
 const maps = jest.requireMock('react-native-maps');
 maps.Polygon ??= maps.Overlay;
 
-const CAMERA = /^Camera, /;
-const pinLabels = () => screen.queryAllByTestId('marker').map(({ props }) => props.accessibilityLabel);
+/** iOS mounts every tab at once, and the others have banners too. */
+const map = () => within(screen.getByTestId('region-map'));
+const pinLabels = () =>
+  map()
+    .queryAllByTestId('marker')
+    .map(({ props }) => props.accessibilityLabel);
 const press = async (target) => {
   fireEvent.press(target, { nativeEvent: {} });
   await advance();
 };
-const pressButton = (name) => press(screen.getByRole('button', { name }));
+const pressButton = (name) => press(map().getByRole('button', { name }));
 const pressPin = (label) =>
-  press(screen.getAllByTestId('marker').find(({ props }) => label.test(props.accessibilityLabel)));
+  press(
+    map()
+      .getAllByTestId('marker')
+      .find(({ props }) => label.test(props.accessibilityLabel)),
+  );
 
 /** As the native map reports the end of a pinch. */
 const lookAt = (latitude, longitude, span = 0.05) =>
-  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {
+  fireEvent(map().getByTestId('map'), 'regionChangeComplete', {
     latitude,
     longitude,
     latitudeDelta: span,
@@ -41,10 +49,8 @@ const failFeeds = (status, only) => {
   });
 };
 
-const spies = () => [backend.feed].filter(jest.isMockFunction);
-
 afterEach(() => {
-  spies().forEach((spy) => spy.mockRestore());
+  backend.feed.mockRestore?.();
   act(() =>
     useLayers.setState({ incidents: true, conditions: true, cameras: true, plows: true, radar: false }),
   );
@@ -56,7 +62,7 @@ describe('the map', () => {
     await advance(2000);
     const pins = pinLabels();
     expect(pins.join()).toMatch(/closed|full closure/);
-    expect(screen.getByText('Sample storm · updated just now')).toBeOnTheScreen();
+    expect(map().getByText('Sample storm · updated just now')).toBeOnTheScreen();
 
     screen.unmount();
     queryClient.clear();
@@ -65,8 +71,8 @@ describe('the map', () => {
     setConnected(false);
     await advance(5000);
     expect(pinLabels()).toEqual(pins);
-    expect(screen.getAllByTestId('polyline')).toHaveLength(32);
-    expect(screen.getByText(/^Last updated .*\d:\d\d [AP]M/)).toBeOnTheScreen();
+    expect(map().getAllByTestId('polyline')).toHaveLength(32);
+    expect(map().getByText(/^Last updated .*\d:\d\d [AP]M/)).toBeOnTheScreen();
     setConnected(true);
   });
 
@@ -75,29 +81,49 @@ describe('the map', () => {
     failFeeds(503, 'conditions');
     await act(clearCache);
     await advance(10_000);
-    expect(screen.getByText('Data unavailable, retry')).toBeOnTheScreen();
-    expect(screen.getByText('Missing from the map: conditions.')).toBeOnTheScreen();
+    expect(map().getByText('Data unavailable, retry')).toBeOnTheScreen();
+    expect(map().getByText('Missing from the map: conditions.')).toBeOnTheScreen();
 
     backend.feed.mockRestore();
     await pressButton('Retry');
-    expect(screen.getAllByTestId('polyline')).toHaveLength(32);
+    expect(map().getAllByTestId('polyline')).toHaveLength(32);
   });
 
   it('switches a layer with its chip, and says when the incidents are hidden', async () => {
     await renderApp();
     await pressButton('Conditions, 32');
     await pressButton(/^Incidents, \d+$/);
-    expect(screen.queryAllByTestId('polyline')).toEqual([]);
+    expect(map().queryAllByTestId('polyline')).toEqual([]);
     expect(pinLabels().filter((label) => !/camera|plow/i.test(label))).toEqual([]);
-    expect(screen.getByText('Incidents are hidden')).toBeOnTheScreen();
+    expect(map().getByText('Incidents are hidden')).toBeOnTheScreen();
   });
 
   it("opens a camera from its callout's picture", async () => {
     const app = await renderApp();
     lookAt(38.9, -121.07);
-    await pressPin(CAMERA);
+    await pressPin(/^Camera, /);
     await pressButton(/^Open camera, Auburn/);
     expect(decodeURIComponent(app.getPathname())).toBe('/camera/sample:camera-i-80-auburn');
+  });
+
+  it('opens an incident from its pin, and lists those that share a spot', async () => {
+    const { feed } = backend;
+    jest.spyOn(backend, 'feed').mockImplementation(async (regionId, name) => {
+      const reply = await feed(regionId, name, null);
+      if (name !== 'incidents') return reply;
+      const here = { ...reply.data[0], lat: 39, lon: -120.5, location: 'Loon Lake', isFullClosure: false };
+      return {
+        ...reply,
+        data: ['collision', 'hazard'].map((type) => ({ ...here, type, id: `sample:${type}` })),
+      };
+    });
+    const app = await renderApp();
+    await pressButton('Refresh map');
+    await pressPin(/^2 incidents$/);
+    await pressButton(/^Hazard on .* at Loon Lake/);
+    expect(decodeURIComponent(app.getPathname())).toBe('/incident/sample:hazard');
+    backend.feed.mockRestore();
+    await act(clearCache);
   });
 
   it("tells a plow's age and a road's condition", async () => {
@@ -105,27 +131,36 @@ describe('the map', () => {
     lookAt(38.7, -120.1, 0.4);
     act(() => useLayers.setState({ incidents: false }));
     await pressPin(/^Snow plow heading/);
-    expect(screen.getByText(/^Seen here (just now|1 minute ago)/)).toBeOnTheScreen();
+    expect(map().getByText(/^Seen here (just now|1 minute ago)/)).toBeOnTheScreen();
 
     lookAt(38.36, -120.75);
-    await press(screen.getByTestId('polyline'));
-    expect(screen.getByRole('button', { name: /Jackson to Pine Grove.*Dry/ })).toBeOnTheScreen();
+    await press(map().getByTestId('polyline'));
+    expect(map().getByRole('button', { name: /Jackson to Pine Grove.*Dry/ })).toBeOnTheScreen();
   });
 
   it('singles out the segment that a link names, even with its layer off', async () => {
     useLayers.setState({ conditions: false });
     await renderApp('/?segment=sample:us-50-riverton');
-    expect(screen.getByText('Riverton to Kyburz')).toBeOnTheScreen();
-    expect(screen.getAllByTestId('polyline').filter(({ props }) => props.strokeWidth === 9)).toHaveLength(1);
+    expect(map().getByText('Riverton to Kyburz')).toBeOnTheScreen();
+    expect(
+      map()
+        .getAllByTestId('polyline')
+        .filter(({ props }) => props.strokeWidth === 9),
+    ).toHaveLength(1);
   });
 
   it('draws the radar with its time, on the map style of the settings', async () => {
     useSettings.setState({ mapStyle: 'hybrid' });
     await renderApp();
     await pressButton('Radar');
-    expect(screen.UNSAFE_getAllByType(maps.Polygon)).toHaveLength(5);
-    expect(screen.getByText(/^Radar at .*\d:\d[05] [AP]M/)).toBeOnTheScreen();
-    expect(screen.getByTestId('map')).toHaveProp('mapType', 'hybrid');
+    expect(map().UNSAFE_getAllByType(maps.Polygon)).toHaveLength(5);
+    expect(map().getByText(/^Radar at .*\d:\d[05] [AP]M/)).toBeOnTheScreen();
+    expect(map().getByTestId('map')).toHaveProp('mapType', 'hybrid');
+  });
+
+  it('asks for another state when the saved one is no longer offered', async () => {
+    await renderApp('/', { regionId: 'gone' });
+    expect(screen.getByText('Your state is no longer offered')).toBeOnTheScreen();
   });
 
   it('marks where the traveler is, and explains a refusal', async () => {
@@ -135,7 +170,7 @@ describe('the map', () => {
 
     requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
     await pressButton('Show my location');
-    expect(screen.getByText('Location is off')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    expect(map().getByText('Location is off')).toBeOnTheScreen();
+    expect(map().getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   });
 });

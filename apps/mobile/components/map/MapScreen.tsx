@@ -1,5 +1,6 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FeedPlaceholder, Screen } from '@/components/ui';
+import { EmptyState, FeedPlaceholder, Screen } from '@/components/ui';
 import { useRegion, useRegions } from '@/lib/feeds';
 import { RegionMap } from './RegionMap';
 
@@ -7,13 +8,14 @@ export function MapScreen(): ReactElement {
   const region = useRegion();
   const { status, refresh } = useRegions();
   if (region) return <RegionMap key={region.id} region={region} />;
-  const waiting = status === 'unavailable' ? status : 'loading';
+  const choose = { label: 'Choose a state', onPress: () => router.push('/welcome') };
   return (
     <Screen>
-      <FeedPlaceholder
-        what="maps"
-        feed={{ status: waiting, standing: 'offline', refresh, refreshing: false }}
-      />
+      {status === 'ready' ? (
+        <EmptyState icon="map" title="Your state is no longer offered" action={choose} />
+      ) : (
+        <FeedPlaceholder what="maps" feed={{ status, standing: 'offline', refresh, refreshing: false }} />
+      )}
     </Screen>
   );
 }

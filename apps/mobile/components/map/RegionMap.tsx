@@ -69,7 +69,7 @@ export function RegionMap({ region }: { region: Region }): ReactElement {
 
   // The controls come before the map, so that a keyboard reaches them without passing every pin.
   return (
-    <View style={styles.screen}>
+    <View testID="region-map" style={styles.screen}>
       <View style={[styles.overlay, sides, { top: insets.top + SPACE.sm, bottom: bottom + SPACE.xl }]}>
         <LayerChips feeds={feeds} />
         <View style={styles.panel}>

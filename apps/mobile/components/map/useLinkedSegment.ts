@@ -31,7 +31,8 @@ export function useLinkedSegment(
     useLayers.setState({ conditions: true });
     const frame = widened(boundsAround(polyline, LEAST_SPAN), 0.1);
     // The callout takes the foot of the map.
-    show(segmentId, { ...frame, south: frame.south - (frame.north - frame.south) * 0.6 });
+    const size = Math.max(frame.north - frame.south, (frame.east - frame.west) * 0.7);
+    show(segmentId, { ...frame, south: frame.south - size * 0.8 });
   });
 
   useEffect(() => {

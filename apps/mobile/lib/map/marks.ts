@@ -1,6 +1,6 @@
 import {
   type Camera,
-  compareConditions,
+  CONDITIONS,
   type ConditionSegment,
   headline,
   type IncidentType,
@@ -48,12 +48,15 @@ export function incidentFace(event: Pick<RoadEvent, 'type' | 'isFullClosure'>): 
   return { layer: 'incidents', icon, hue: isPartial ? 'orange' : hue, closed: event.isFullClosure };
 }
 
+/** Lowest rank first, and then by id: clusters depend on the order, and a refresh must not reshuffle them. */
 function placed<Row extends { id: string }>(
   rows: readonly Row[],
+  rank: (row: Row) => number,
   where: (row: Row) => LatLon | null | undefined,
   look: (row: Row) => Omit<Mark, 'id' | 'point'>,
 ): Mark[] {
-  return rows.flatMap((row) => {
+  const ordered = [...rows].sort((a, b) => rank(a) - rank(b) || (a.id < b.id ? -1 : 1));
+  return ordered.flatMap((row) => {
     const point = where(row);
     return point ? [{ id: row.id, point, ...look(row) }] : [];
   });
@@ -65,8 +68,7 @@ const gravity = ({ isFullClosure, type }: RoadEvent): number =>
 
 /** The most serious first, since a cluster takes the look of its first member. */
 export function incidentMarks(incidents: readonly RoadEvent[]): Mark[] {
-  const ranked = [...incidents].sort((a, b) => gravity(a) - gravity(b));
-  return placed(ranked, pointOf, (event) => ({
+  return placed(incidents, gravity, pointOf, (event) => ({
     ...incidentFace(event),
     label: headline(event),
     detail: event.lanesAffected ?? undefined,
@@ -77,7 +79,8 @@ export function incidentMarks(incidents: readonly RoadEvent[]): Mark[] {
 export function passMarks(segments: readonly ConditionSegment[]): Mark[] {
   const passes = segments.filter(({ polyline }) => polyline.length === 1);
   return placed(
-    passes.sort((a, b) => compareConditions(a.condition, b.condition)),
+    passes,
+    ({ condition }) => CONDITIONS.indexOf(condition),
     ({ polyline }) => polyline[0],
     (segment) => {
       const { icon, hue, word } = CONDITION_LOOKS[segment.condition];
@@ -88,11 +91,14 @@ export function passMarks(segments: readonly ConditionSegment[]): Mark[] {
 }
 
 export function cameraMarks(cameras: readonly Camera[]): Mark[] {
-  const workingFirst = [...cameras].sort((a, b) => Number(a.disabled) - Number(b.disabled));
-  return placed(workingFirst, pointOf, ({ name, disabled }) =>
-    disabled
-      ? { ...CAMERA_FACE, icon: 'cameraOff', hue: 'gray', label: `Camera, ${name}, out of service` }
-      : { ...CAMERA_FACE, label: `Camera, ${name}` },
+  return placed(
+    cameras,
+    ({ disabled }) => Number(disabled),
+    pointOf,
+    ({ name, disabled }) =>
+      disabled
+        ? { ...CAMERA_FACE, icon: 'cameraOff', hue: 'gray', label: `Camera, ${name}, out of service` }
+        : { ...CAMERA_FACE, label: `Camera, ${name}` },
   );
 }
 
@@ -103,5 +109,10 @@ export function plowWords({ heading }: Plow): string {
 }
 
 export function plowMarks(plows: readonly Plow[]): Mark[] {
-  return placed(plows, pointOf, (plow) => ({ ...PLOW_FACE, heading: plow.heading, label: plowWords(plow) }));
+  return placed(
+    plows,
+    () => 0,
+    pointOf,
+    (plow) => ({ ...PLOW_FACE, heading: plow.heading, label: plowWords(plow) }),
+  );
 }

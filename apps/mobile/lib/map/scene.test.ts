@@ -48,6 +48,16 @@ describe('incident pins', () => {
     );
   });
 
+  it('are the same in whatever order the feed lists them', () => {
+    fc.assert(
+      fc.property(anyIncidents, (incidents) => {
+        const reversed = atlasOf({ incidents: [...incidents].reverse() });
+        expect(sceneIn(reversed, WHOLE_STATE)).toEqual(sceneIn(atlasOf({ incidents }), WHOLE_STATE));
+      }),
+      { numRuns: 50 },
+    );
+  });
+
   it('lead to every incident within a few taps, even those at one spot', () => {
     fc.assert(
       fc.property(anyIncidents, (incidents) => {
