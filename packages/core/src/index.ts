@@ -3,6 +3,7 @@ export * from './alerts/audience';
 export * from './alerts/hours';
 export * from './alerts/notices';
 export * from './geo';
+export * from './grouped';
 export * from './labels';
 export * from './reading/lenient';
 export * from './reading/reports';

@@ -1,4 +1,4 @@
-import type { PushChannel, PushRegistration } from '@roads/core';
+import { addressOf, type PushChannel, type PushRegistration } from '@roads/core';
 import type { Selectable } from 'kysely';
 import type { Store } from './store';
 import type { Sql, Tables } from './tables';
@@ -36,7 +36,7 @@ export async function saveInstall(tx: Sql, state: InstallState, now: number): Pr
     .executeTakeFirst();
   if (!install) return undefined;
 
-  const address = push && (push.channel === 'webpush' ? push.subscription.endpoint : push.token);
+  const address = push && addressOf(push);
   const json = push && JSON.stringify(push);
   if (address !== null && address !== install.address) {
     // A reinstall can bring an old token under a new id, and the phone must not hear everything twice.

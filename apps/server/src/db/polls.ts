@@ -4,6 +4,7 @@ import {
   type FeedName,
   feedsOf,
   type GoodPoll,
+  grouped,
   type Route,
   topicOf,
   type Write,
@@ -43,19 +44,17 @@ async function writeRecords({ db, engine }: Store, source: string, writes: Write
 
 /** Sorted by feed, so that two polls lock the feeds' counters in the same order. */
 function listingChanges(writes: Write[]): [FeedName, Listing[]][] {
-  const byFeed = new Map<FeedName, Listing[]>();
-  const add = (feed: FeedName, listing: Listing): void => {
-    if (!byFeed.get(feed)?.push(listing)) byFeed.set(feed, [listing]);
-  };
-  for (const { before, after } of writes) {
+  const changes = writes.flatMap(({ before, after }) => {
     const [was, is] = [feedsOf(before), feedsOf(after)];
     const json = JSON.stringify(after?.record);
     const changed = json !== JSON.stringify(before?.record);
-    for (const feed of is)
-      if (after && (changed || !was.includes(feed))) add(feed, { id: after.record.id, json });
-    for (const feed of was) if (before && !is.includes(feed)) add(feed, { id: before.record.id, json: null });
-  }
-  return [...byFeed].sort(([a], [b]) => a.localeCompare(b));
+    const id = (after ?? before)?.record.id ?? '';
+    return [
+      ...is.filter((feed) => changed || !was.includes(feed)).map((feed) => ({ feed, id, json })),
+      ...was.filter((feed) => !is.includes(feed)).map((feed) => ({ feed, id, json: null })),
+    ];
+  });
+  return [...grouped(changes, ({ feed }) => feed)].sort(([a], [b]) => a.localeCompare(b));
 }
 
 export async function addAnnouncements(

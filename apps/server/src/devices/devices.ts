@@ -35,7 +35,7 @@ export interface Credentials {
 interface Surroundings {
   store: Store;
   catalog: Catalog;
-  push: Pick<Push, 'channels' | 'registrationFault'>;
+  push: Pick<Push, 'reaches' | 'registrationFault'>;
   now: () => number;
   onQueued: (count: number) => void;
   /** An install follows something, perhaps in a region that isn't being polled. */
@@ -96,7 +96,7 @@ export class Devices {
   ): Promise<DeviceReceipt['push']> {
     if (!registration) return 'none';
     if (install.rejected_at !== null) return 'rejected';
-    return (await this.around.push.channels()).includes(registration.channel) ? 'ready' : 'unavailable';
+    return (await this.around.push.reaches(registration)) ? 'ready' : 'unavailable';
   }
 
   private async write(

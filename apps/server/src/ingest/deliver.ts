@@ -1,4 +1,12 @@
-import { type Announcement, type Delivery, deliveryFor, iso, type Listener, repeatFor } from '@roads/core';
+import {
+  type Announcement,
+  type Delivery,
+  deliveryFor,
+  grouped,
+  iso,
+  type Listener,
+  repeatFor,
+} from '@roads/core';
 import { readListeners } from '../db/listeners';
 import { type Audience, type Batch, listenerIdsIn, noticesOn, queueMessages, saveNotice } from '../db/queue';
 import type { Store } from '../db/store';
@@ -14,8 +22,8 @@ export class Verdicts {
     return new Verdicts((listener) => deliveryFor(announcement, listener, now));
   }
 
-  /** The listeners among `ids` that get each delivery. */
-  async sort(store: Store, ids: number[]): Promise<Map<Delivery, number[]>> {
+  /** The listeners among `ids` that get each delivery, and under null those that get none. */
+  async sort(store: Store, ids: number[]): Promise<Map<Delivery | null, number[]>> {
     for (const [id, listener] of await readListeners(
       store,
       ids.filter((id) => !this.byListener.has(id)),
@@ -25,12 +33,7 @@ export class Verdicts {
       if (delivery && !this.distinct.has(key)) this.distinct.set(key, delivery);
       this.byListener.set(id, this.distinct.get(key) ?? null);
     }
-    const groups = new Map<Delivery, number[]>();
-    for (const id of ids) {
-      const delivery = this.byListener.get(id);
-      if (delivery && !groups.get(delivery)?.push(id)) groups.set(delivery, [id]);
-    }
-    return groups;
+    return grouped(ids, (id) => this.byListener.get(id) ?? null);
   }
 }
 
@@ -47,6 +50,7 @@ export async function deliver(
   const ids = await listenerIdsIn(tx.db, audience);
   let queued = 0;
   for (const [delivery, listeners] of await verdicts.sort(tx, ids)) {
+    if (!delivery) continue;
     const noticeId = await saveNotice(tx.db, delivery.notice, reword);
     const unless: Batch['unless'] = { pushed: [], received: [] };
     for (const { id, reason, createdAt } of await noticesOn(tx.db, delivery.notice.topic)) {

@@ -2,13 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import pThrottle from 'p-throttle';
 import { fetch, type Response } from 'undici';
 import { type Answer, type Poll, type Source, UpstreamError } from '../providers/provider';
+import { retryAfterOf } from '../retry-after';
 import type { Settings } from '../settings';
 import { VERSION } from '../version';
 
 const MAX_BYTES = 64 * 1024 * 1024;
 const TIMEOUT_MS = 30_000;
-/** A wild `Retry-After` must not silence a region for days. */
-const LONGEST_RETRY_MS = 3_600_000;
 
 /** Headers that differ between two answers with the same meaning. Paging headers are not among them. */
 const PASSING_HEADER =
@@ -16,12 +15,6 @@ const PASSING_HEADER =
 
 const meaningful = ({ headers }: Answer): [string, unknown][] =>
   Object.entries(headers).filter(([name]) => !PASSING_HEADER.test(name));
-
-function retryAfterMs(header: string | null): number | null {
-  if (header === null) return null;
-  const wait = /^\s*\d+\s*$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
-  return Number.isNaN(wait) ? null : Math.min(Math.max(wait, 0), LONGEST_RETRY_MS);
-}
 
 /** Counted after decompression. */
 async function boundedBody({ body }: Response, place: string): Promise<Buffer> {
@@ -112,7 +105,7 @@ export class Upstream {
       throw new UpstreamError(
         `${place} answered ${response.status}`,
         response.status,
-        retryAfterMs(response.headers.get('retry-after')),
+        retryAfterOf(response.headers.get('retry-after') ?? ''),
       );
     } catch (error) {
       if (error instanceof UpstreamError) throw error;

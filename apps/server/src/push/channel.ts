@@ -33,10 +33,6 @@ export interface Channel<R extends PushRegistration = PushRegistration> {
   close(): Promise<void>;
 }
 
-export function addressOf(registration: PushRegistration): string {
-  return registration.channel === 'webpush' ? registration.subscription.endpoint : registration.token;
-}
-
 /** 32 hex digits suit an APNs collapse id, an FCM tag and a Web Push topic alike. */
 export function collapseIdOf(message: Message): string {
   return createHash('sha256').update(subjectOf(message)).digest('hex').slice(0, 32);

@@ -1,7 +1,7 @@
-import { MINUTE, type PushChannel } from '@roads/core';
+import { addressOf, MINUTE, type PushChannel } from '@roads/core';
 import type { Logger } from 'pino';
 import { MAIN_QUEUE } from '../db/outbox';
-import { addressOf, type Channel, type Outcome, unanswered } from './channel';
+import { type Channel, type Outcome, unanswered } from './channel';
 import type { Leases } from './leases';
 import type { Line } from './line';
 import type { Pauses } from './pauses';

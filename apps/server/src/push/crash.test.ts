@@ -1,3 +1,4 @@
+import { addressOf } from '@roads/core';
 import { hash } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
@@ -5,7 +6,6 @@ import { tracking } from '../testing/client';
 import { startProduct } from '../testing/product';
 import { incidentRow, startStandIn, until } from '../testing/stand-in';
 import { scratchAddress, scratchStore } from '../testing/store';
-import { addressOf } from './channel';
 import { appleSays } from './testing/apns-mock';
 import { googleSays } from './testing/fcm-mock';
 import { startMocks } from './testing/sending';

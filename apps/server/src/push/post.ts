@@ -1,6 +1,6 @@
 import type { SecureContext } from 'node:tls';
-import { HOUR } from '@roads/core';
 import { Agent, type Dispatcher } from 'undici';
+import { retryAfterOf } from '../retry-after';
 import { REQUEST_TIMEOUT } from './channel';
 
 export const CONNECTIONS = 100;
@@ -23,12 +23,6 @@ export function openAgent(secureContext: SecureContext): Agent {
     keepAliveTimeout: 30_000,
     maxResponseSize: MOST_ANSWER_BYTES,
   });
-}
-
-function retryAfterOf(header: string): number | undefined {
-  const wait = /^\s*\d+\s*$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
-  // Later messages on the same subject wait too, so a wild value is cut short.
-  return wait >= 0 ? Math.min(wait, HOUR) : undefined;
 }
 
 /** A bare handler, since most answers are empty and a stream for each would be wasted. */

@@ -194,6 +194,14 @@ describe("a route's conditions", () => {
     ]);
   });
 
+  test('snow that spreads hours later is news, and more of it straight after is not', () => {
+    const withGeorgetown = (floyd, georgetown) => [...both('snow', floyd), segment('Georgetown', georgetown)];
+    const { i70, phone } = watching({}, withGeorgetown('dry', 'dry'));
+    i70.poll(withGeorgetown('snow', 'dry'), { after: 7 * HOUR });
+    i70.poll(withGeorgetown('snow', 'snow'), { after: HOUR });
+    expect(phone.words()).toEqual(['I-70: snow at Floyd Hill | Snow at Floyd Hill.']);
+  });
+
   test('the next storm is announced again', () => {
     const { i70, phone } = watching({}, both('snow', 'dry'));
     i70.poll(both('dry', 'dry'));

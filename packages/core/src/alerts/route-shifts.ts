@@ -1,5 +1,6 @@
+import { grouped } from '../grouped';
 import { CONDITION_WORDS, placeWords, roadWords } from '../labels';
-import { CLOSED_LEVEL, recentLevel } from '../reconcile/segments';
+import { CLOSED_LEVEL, recentLevel, SNOW_LEVEL } from '../reconcile/segments';
 import type { PollContext, SegmentEntry, SourceState, Write } from '../reconcile/state';
 import { affectsDirection } from '../roads';
 import type { Direction } from '../schemas/common';
@@ -7,8 +8,11 @@ import type { ConditionSegment } from '../schemas/conditions';
 import type { RouteOptions } from '../schemas/device';
 import type { RoadEvent } from '../schemas/events';
 import { eventSpan, inStretch, segmentSpan, type Span } from '../stretch';
-import { iso } from '../time';
+import { HOUR, iso } from '../time';
 import { type Notice, topicOf, wordedNotice } from './notices';
+
+/** A storm that spreads along a route, no worse than it already was elsewhere, is news at most this often. */
+const SPREAD_QUIET = 6 * HOUR;
 
 interface Placed {
   span: Span;
@@ -34,7 +38,7 @@ export interface RouteAnnouncement {
   topic: string;
   shifts: RouteShift[];
   /** How bad each part of the route was, or had lately been, before this poll. */
-  standing: Placed[];
+  standing: (Placed & { shiftedAt: number })[];
   context: PollContext;
 }
 
@@ -80,24 +84,22 @@ function closedDirection({ restrictions, direction }: ConditionSegment): Directi
   return only && !another ? only.direction : direction;
 }
 
-/** `others` are the route's other segments: an agency may reissue a closure under a new id. */
+/** `namesakes` are the route's segments of this name before the poll: an agency may reissue one under a new id. */
 function shiftOf(
   before: SegmentEntry | undefined,
   after: SegmentEntry,
-  others: SegmentEntry[],
+  namesakes: SegmentEntry[],
+  now: number,
 ): RouteShift[] {
   const { record, level } = after;
   const was = before?.level ?? 0;
   const placed = { span: segmentSpan(record), level, where: placeWords(record.name) };
   if ((level === CLOSED_LEVEL) === (was === CLOSED_LEVEL)) {
-    return level > was
+    return level > was && namesakes.every((other) => level > recentLevel(other, now))
       ? [{ ...placed, direction: record.direction, turn: 'worse', state: stateWords(record) }]
       : [];
   }
-  const isReissue = others.some(
-    (other) =>
-      other.level === CLOSED_LEVEL && other.record.name === record.name && other.record.id !== record.id,
-  );
+  const isReissue = namesakes.some((other) => other.level === CLOSED_LEVEL && other.record.id !== record.id);
   if (isReissue) return [];
   if (level === CLOSED_LEVEL)
     return [{ ...placed, direction: closedDirection(record), turn: 'closed', state: 'Closed' }];
@@ -112,31 +114,38 @@ export function routeAnnouncements(
   context: PollContext,
 ): RouteAnnouncement[] {
   if (state.health.lastGood === null) return [];
-  const moved = new Map<string, { before: SegmentEntry | undefined; after: SegmentEntry }[]>();
-  for (const write of writes) {
-    if (write.after?.kind !== 'segment' || write.after.record.routeId === null) continue;
-    const [before, after] = [write.before as SegmentEntry | undefined, write.after];
-    if (after.level === (before?.level ?? 0)) continue;
-    const routeId = write.after.record.routeId;
-    if (!moved.has(routeId)) moved.set(routeId, []);
-    moved.get(routeId)?.push({ before, after });
-  }
+  const moved = grouped(
+    writes.flatMap(({ before, after }) => {
+      const was = before as SegmentEntry | undefined;
+      return after?.kind === 'segment' && after.level !== (was?.level ?? 0) ? [{ before: was, after }] : [];
+    }),
+    ({ after }) => after.record.routeId,
+  );
   if (moved.size === 0) return [];
-
-  const held = new Map([...moved.keys()].map((routeId): [string | null, SegmentEntry[]] => [routeId, []]));
-  for (const entry of state.entries.values()) {
-    if (entry.kind === 'segment') held.get(entry.record.routeId)?.push(entry);
-  }
+  const held = grouped(
+    [...state.entries.values()].filter((entry) => entry.kind === 'segment'),
+    ({ record }) => record.routeId,
+  );
   return [...moved].flatMap(([routeId, changes]): RouteAnnouncement[] => {
+    if (routeId === null) return [];
     const segments = held.get(routeId) ?? [];
-    const closed = segments.filter(({ level }) => level === CLOSED_LEVEL);
-    const shifts = changes.flatMap(({ before, after }) => shiftOf(before, after, closed));
+    const byName = grouped(segments, ({ record }) => record.name);
+    const shifts = changes.flatMap(({ before, after }) =>
+      shiftOf(before, after, byName.get(after.record.name) ?? [], context.now),
+    );
     if (shifts.length === 0) return [];
-    const standing = segments.flatMap((entry): Placed[] => {
+    const standing = segments.flatMap((entry) => {
       const level = recentLevel(entry, context.now);
       return level === 0
         ? []
-        : [{ span: segmentSpan(entry.record), direction: entry.record.direction, level }];
+        : [
+            {
+              span: segmentSpan(entry.record),
+              direction: entry.record.direction,
+              level,
+              shiftedAt: entry.shiftedAt,
+            },
+          ];
     });
     const roadway = changes[0]?.after.record.roadway ?? '';
     return [
@@ -156,9 +165,13 @@ export function routeNotice(
   const { routeId, roadway, topic, shifts, standing, context } = announcement;
   const concerns = (part: Placed): boolean =>
     affectsDirection(part.direction, direction) && inStretch(part.span, stretch);
-  const worstBefore = Math.max(0, ...standing.filter(concerns).map(({ level }) => level));
+  const worstOf = (parts: Placed[]): number =>
+    Math.max(0, ...parts.filter(concerns).map(({ level }) => level));
+  const worstBefore = worstOf(standing);
+  const worstLately = worstOf(standing.filter(({ shiftedAt }) => context.now - shiftedAt < SPREAD_QUIET));
+  const isWorse = ({ level }: Placed): boolean => level > (level >= SNOW_LEVEL ? worstLately : worstBefore);
   const news = shifts
-    .filter((shift) => concerns(shift) && (shift.turn !== 'worse' || shift.level > worstBefore))
+    .filter((shift) => concerns(shift) && (shift.turn !== 'worse' || isWorse(shift)))
     .sort((a, b) => TURN_ORDER.indexOf(a.turn) - TURN_ORDER.indexOf(b.turn) || b.level - a.level);
   const [lead] = news;
   if (!lead) return null;

@@ -73,5 +73,6 @@ export function joinReadings(parts: Reading[]): Reading {
     reports: parts.flatMap(({ reports }) => reports),
     broken: parts.flatMap(({ broken }) => broken),
     skipped,
+    cleared: parts.flatMap(({ cleared = [] }) => cleared),
   };
 }

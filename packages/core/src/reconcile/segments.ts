@@ -9,6 +9,7 @@ import type { PollContext, SegmentEntry } from './state';
 /** About the length of one storm. */
 export const PEAK_MEMORY = 12 * HOUR;
 
+export const SNOW_LEVEL = 2;
 const CHAINS_LEVEL = 3;
 const NOT_ADVISED_LEVEL = 4;
 export const CLOSED_LEVEL = 5;
@@ -42,17 +43,17 @@ function hazardLevel({ condition, travelNotAdvised, restrictions }: SegmentRepor
 }
 
 /** The worst that a segment is or has lately been, short of closed. */
-export function recentLevel({ level, peak }: SegmentEntry, now: number): number {
-  return Math.max(level === CLOSED_LEVEL ? 0 : level, peak && peak.until > now ? peak.level : 0);
+export function recentLevel({ level, peak, shiftedAt }: SegmentEntry, now: number): number {
+  return Math.max(level === CLOSED_LEVEL ? 0 : level, now - shiftedAt < PEAK_MEMORY ? peak : 0);
 }
 
 function withLevel(
   before: SegmentEntry | undefined,
   level: number,
   now: number,
-): Pick<SegmentEntry, 'level' | 'peak'> {
-  if (!before || level === before.level) return { level, peak: before?.peak ?? null };
-  return { level, peak: { level: recentLevel(before, now), until: now + PEAK_MEMORY } };
+): Pick<SegmentEntry, 'level' | 'peak' | 'shiftedAt'> {
+  if (level === before?.level) return { level, peak: before.peak, shiftedAt: before.shiftedAt };
+  return { level, peak: before ? recentLevel(before, now) : 0, shiftedAt: now };
 }
 
 const seen = ({

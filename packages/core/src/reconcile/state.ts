@@ -20,8 +20,9 @@ export interface EventEntry extends Held<'event', RoadEvent> {
 export interface SegmentEntry extends Held<'segment', ConditionSegment> {
   /** The last hazard level that was actually reported: "no report" doesn't reopen a road. */
   level: number;
-  /** A worse level that it had lately, remembered so that a see-saw is announced once. */
-  peak: { level: number; until: number } | null;
+  /** When the level last changed, and the worst it had lately been before that: a see-saw is announced once. */
+  shiftedAt: number;
+  peak: number;
 }
 
 export type PlainKind = Exclude<Kind, 'event' | 'segment'>;

@@ -109,3 +109,8 @@ export const deviceReceiptSchema = z.object({
   push: z.enum(['ready', 'none', 'unavailable', 'rejected']),
 });
 export type DeviceReceipt = z.infer<typeof deviceReceiptSchema>;
+
+/** The token or endpoint that a push is sent to. */
+export function addressOf(registration: PushRegistration): string {
+  return registration.channel === 'webpush' ? registration.subscription.endpoint : registration.token;
+}

@@ -4,12 +4,12 @@ import {
   directionWords,
   type EventReport,
   eventReport,
+  grouped,
   type Reading,
   readRows,
   type Report,
 } from '@roads/core';
 import type { Answer, Poll, Site } from '../provider';
-import { grouped } from '../shared/grouped';
 import { xmlRows } from '../shared/xml';
 import { CHAIN_RULES, readSign, type Sign } from './chain-signs';
 import { CALTRANS_ENCODING, listWords, spanWords } from './fields';

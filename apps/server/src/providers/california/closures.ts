@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { DAY, eventReport, iso, type Reading, readRows, type Report, type Skip } from '@roads/core';
+import { DAY, eventReport, grouped, iso, type Reading, readRows, type Report, type Skip } from '@roads/core';
 import type { Answer, Poll, Site } from '../provider';
-import { grouped } from '../shared/grouped';
 import { xmlRows } from '../shared/xml';
 import { jobOfRow, type Night, readNight } from './closure-nights';
 import { CALTRANS_ENCODING } from './fields';

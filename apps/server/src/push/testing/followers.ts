@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  addressOf,
   eventReport,
   incidentNotice,
   iso,
@@ -15,7 +16,6 @@ import { batches } from '../../db/batches';
 import { listenerId } from '../../db/listeners';
 import { queueMessages, saveNotice } from '../../db/queue';
 import { inTransaction, type Store } from '../../db/store';
-import { addressOf } from '../channel';
 
 const ZONE = 'America/Denver';
 const ROUTE = 'co:I-70';
