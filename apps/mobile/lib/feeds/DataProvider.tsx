@@ -1,6 +1,7 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useInbox } from '@/lib/push/inbox';
+import { useAlertPrefs } from '@/lib/push/prefs';
 import { useTracking } from '@/lib/push/tracking';
 import { useMyRoutes } from '@/lib/stores/my-routes';
 import { useSettings } from '@/lib/stores/settings';
@@ -14,7 +15,7 @@ export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   useQuery({ ...regionsQuery, enabled: isReady, notifyOnChangeProps: [] }, queryClient);
 
   useEffect(() => {
-    const stores = [useSettings, useMyRoutes, useTracking, useInbox];
+    const stores = [useSettings, useMyRoutes, useTracking, useInbox, useAlertPrefs];
     void Promise.all([restoreRegions(), ...stores.map(({ ready }) => ready)]).then(() => setReady(true));
     return watchPresence();
   }, []);

@@ -34,7 +34,7 @@ const NONE: string[] = [];
 /** Long enough for the first rows to be drawn before the rest of the cache is read. */
 const FIRST_DRAW = 100;
 
-export const feedKey = (regionId: string, name: FeedName): string[] => ['feed', regionId, name];
+const feedKey = (regionId: string, name: FeedName): string[] => ['feed', regionId, name];
 
 export function heldFeed<F extends FeedName>(regionId: string, name: F): HeldFeed<F> | undefined {
   return queryClient.getQueryData<HeldFeed<F>>(feedKey(regionId, name));

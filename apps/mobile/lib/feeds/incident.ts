@@ -5,7 +5,7 @@ import { backend, statusOf } from '@/lib/api';
 import { useInbox } from '@/lib/push/inbox';
 import { noteLatest, useTrackedIncident } from '@/lib/push/tracking';
 import { queryClient } from './client';
-import { useFeed } from './feed';
+import { heldFeed, useFeed } from './feed';
 import { intervalOf, refreshingEvery } from './intervals';
 import { useRegion } from './regions';
 import { type Standing, useStanding } from './standing';
@@ -48,7 +48,7 @@ export function useIncident(id: string): IncidentView {
   );
   const { data, error, refetch } = detail;
   const incidents = useFeed('incidents', regionId);
-  const planned = useFeed('planned-events', regionId);
+  const planned = heldFeed(regionId, 'planned-events');
   const tracked = useTrackedIncident(id);
   const told = useInbox(
     ({ updates }) =>
@@ -59,10 +59,10 @@ export function useIncident(id: string): IncidentView {
     // Of equal revisions the first wins, and a message's copy is clipped, so it comes last.
     const sightings = [
       ...sighting(data?.data, data?.asOf),
-      ...[incidents, planned].flatMap(({ rows, asOf }) =>
+      ...[incidents, planned].flatMap((feed) =>
         sighting(
-          rows?.find((row) => row.id === id),
-          asOf,
+          feed?.rows?.find((row) => row.id === id),
+          feed?.asOf,
         ),
       ),
       ...sighting(tracked?.incident),
@@ -76,12 +76,18 @@ export function useIncident(id: string): IncidentView {
 
   const isForgotten = statusOf(error) === 404;
   const standing = useStanding(data, isForgotten ? null : error, interval);
+  // A server that lost its data knows no id until it has polled, so its whole, fresh list must agree.
+  const isUnlisted =
+    isForgotten &&
+    incidents.complete &&
+    incidents.standing === 'live' &&
+    !incidents.rows?.some((row) => row.id === id);
   const incident = useMemo((): RoadEvent | undefined => {
-    // The server keeps an ended incident for a week, so one that it doesn't know is no longer listed.
-    if (isForgotten && latest?.event.status === 'active')
-      return { ...latest.event, status: 'ended', endReason: 'unlisted' };
-    return latest?.event;
-  }, [isForgotten, latest]);
+    const event = latest?.event;
+    return isUnlisted && event?.status === 'active' && !event.schedule
+      ? { ...event, status: 'ended', endReason: 'unlisted' }
+      : event;
+  }, [isUnlisted, latest]);
 
   useEffect(() => {
     if (data) noteLatest([data.data]);
@@ -96,7 +102,7 @@ export function useIncident(id: string): IncidentView {
     incident,
     history: data?.history,
     status: incident ? 'ready' : isForgotten ? 'unknown' : error ? 'offline' : 'loading',
-    standing,
+    standing: data || standing !== 'live' ? standing : incidents.standing,
     asOf: latest?.asOf,
     refreshing: detail.isFetching,
     refresh,

@@ -1,14 +1,16 @@
 import type { RoadEvent } from '@roads/core';
 import { markRead } from './inbox';
-import { addTracked, isTracked, noteSeen, removeTracked } from './tracking';
+import { pushService } from './service';
+import { isTracked, noteSeen } from './tracking';
 
 export { useUnreadCount } from './inbox';
+export { pushService } from './service';
+export { deleteMyData } from './sync';
 export { type TrackedIncident, useIsTracked, useTracked, useTrackedIncident } from './tracking';
 
-/** Tracks or untracks. `AlertsHost` does the rest: the explanation, the permission, and any refusal. */
+/** Tracks or untracks. `AlertsHost` shows the rest: the explanation, the permission, and any refusal. */
 export function toggleTracking(event: RoadEvent): void {
-  if (isTracked(event.id)) removeTracked(event.id);
-  else addTracked(event.id, event);
+  void (isTracked(event.id) ? pushService.untrack(event.id) : pushService.track(event.id, event));
 }
 
 /** The user has looked at this revision: its messages are read, and `lastSeenUpdatedAt` moves up to it. */

@@ -9,7 +9,7 @@ import {
 } from '@roads/core';
 import { z } from 'zod';
 import { now } from '@/lib/clock/now';
-import { useNotice } from '@/lib/stores/notice';
+import { showToast } from '@/lib/toast';
 import { createSavedStore } from '@/lib/stores/saved-store';
 
 const trackedSchema = z.object({
@@ -69,9 +69,7 @@ export function addTracked(incidentId: string, incident: RoadEvent | null): bool
   if (tracked.length >= MAX_TRACKED) {
     const spare = tracked.filter(({ state }) => state === 'ended').at(-1);
     if (!spare) {
-      useNotice.setState({
-        text: `You can track up to ${MAX_TRACKED} incidents. Untrack one to add another.`,
-      });
+      showToast(`You can track up to ${MAX_TRACKED} incidents. Untrack one to add another.`);
       return false;
     }
     removeTracked(spare.incidentId);
@@ -109,7 +107,9 @@ export function noteLatest(events: readonly RoadEvent[]): void {
     if (!event || event.updatedAt < known) return entry;
     // At the same revision, a full copy replaces the clipped one that a message brought.
     const isNews =
-      event.updatedAt > known || event.description.length > (entry.incident?.description.length ?? 0);
+      event.updatedAt > known ||
+      (event.status === 'active' && entry.state === 'ended') ||
+      event.description.length > (entry.incident?.description.length ?? 0);
     return isNews ? withCopy(entry, event) : entry;
   });
 }

@@ -1,6 +1,6 @@
 import { MAX_ROUTES, type Route, routeIdSchema, routeOptionsSchema } from '@roads/core';
 import { z } from 'zod';
-import { useNotice } from './notice';
+import { showToast } from '@/lib/toast';
 import { createSavedStore } from './saved-store';
 
 const myRouteSchema = routeOptionsSchema.extend({
@@ -27,7 +27,7 @@ export function addMyRoute({ id, label }: Pick<Route, 'id' | 'label'>): void {
   useMyRoutes.setState((state) => {
     if (state.routes.some((route) => route.id === id)) return state;
     if (state.routes.length < MAX_ROUTES) return { routes: [...state.routes, { id, label, alerts: true }] };
-    useNotice.setState({ text: `You can follow up to ${MAX_ROUTES} routes. Remove one to add another.` });
+    showToast(`You can follow up to ${MAX_ROUTES} routes. Remove one to add another.`);
     return state;
   });
 }
