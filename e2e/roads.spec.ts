@@ -129,3 +129,23 @@ test('a route has no reported problems only while every feed answers', async ({ 
   await expect(page.getByText('Some reports are missing')).toBeVisible();
   await expect(clear).toBeHidden();
 });
+
+test('a conditions alert opens the route page', async ({ page, context, launch }) => {
+  await context.grantPermissions(['notifications']);
+  const product = await launch(quiet);
+  await openApp(page, product, I80);
+  await button(page, 'Add to My routes').click();
+  const saved = page.waitForResponse(
+    (response) => response.ok() && /"conditions":true/.test(response.request().postData() ?? ''),
+  );
+  await page.getByRole('switch', { name: /^Conditions alerts/ }).click();
+  await saved;
+  await page.goto(`${product.url}/more/updates`);
+
+  await product.standIn.publish([ROAD[0], ...DRY.slice(1)], 1, 'conditions');
+  await button(page, /I-80: icy/)
+    .first()
+    .click();
+  await expect(page).toHaveURL(/\/route\/standin(:|%3A)I-80$/);
+  await expect(button(page, /^Kingvale to Norden, .*\. Icy\./)).toBeVisible();
+});
