@@ -2,6 +2,7 @@ export * from './alerts/announcements';
 export * from './alerts/audience';
 export * from './alerts/hours';
 export * from './alerts/notices';
+export { inBothZones, standingWords, titleOf } from './alerts/wording';
 export * from './geo';
 export * from './grouped';
 export * from './labels';
