@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { AppTheme } from '@/components/navigation/AppTheme';
 import { RootStack } from '@/components/navigation/RootStack';
 import { useAppFonts } from '@/components/navigation/useAppFonts';
+import { AlertsHost } from '@/components/notifications/AlertsHost';
 import { ToastHost } from '@/components/ui/Toast';
 import { DataProvider } from '@/lib/feeds';
 
@@ -17,6 +18,7 @@ function App(): ReactElement {
   return (
     <AppTheme>
       <RootStack />
+      <AlertsHost />
       <ToastHost />
     </AppTheme>
   );

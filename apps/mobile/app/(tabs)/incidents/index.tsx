@@ -1,0 +1,1 @@
+export { IncidentList as default } from '@/components/incidents/IncidentList';
