@@ -13,11 +13,16 @@ const config: ExpoConfig = {
   scheme: 'roadconditions',
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE,
-  ios: { bundleIdentifier: APP_ID, appleTeamId: APPLE_TEAM_ID },
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: APPLE_TEAM_ID,
+    entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
+  },
   android: { package: APP_ID, googleServicesFile: GOOGLE_SERVICES_FILE },
   web: { output: 'single' },
   plugins: [
     'expo-router',
+    '@bacons/apple-targets',
     ['expo-notifications', { color: AMBER, defaultChannel: 'incidents' }],
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
   ],

@@ -7,6 +7,7 @@ import { useAppFonts } from '@/components/navigation/useAppFonts';
 import { AlertsHost } from '@/components/notifications/AlertsHost';
 import { ToastHost } from '@/components/ui/Toast';
 import { DataProvider } from '@/lib/feeds';
+import { useWidgetHandOver } from '@/lib/widgets/hand-over';
 
 /** A detail opened by a link or a push still has the tabs beneath it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -14,6 +15,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 void SplashScreen.preventAutoHideAsync();
 
 function App(): ReactElement {
+  useWidgetHandOver();
   useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <AppTheme>
