@@ -1,10 +1,12 @@
-import { type Camera, roadWords } from '@roads/core';
+import { type Camera, regionOf, roadWords } from '@roads/core';
 import { router } from 'expo-router';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
+import { useFavorite } from '@/lib/cameras/favorites';
 import { usePicture } from '@/lib/cameras/still';
+import { useFeed } from '@/lib/feeds';
 import { themedStyles } from '@/lib/theme';
 import { CameraPicture, NoPicture } from './CameraPicture';
 
@@ -69,11 +71,14 @@ export const CameraTile = memo(function CameraTile(props: Props): ReactElement {
   return <LiveTile key={props.camera.id} {...props} />;
 });
 
-/** A saved camera that no feed at hand lists. */
-export function UnlistedTile({ id, name }: { id: string; name: string }): ReactElement {
+/** A saved camera that no feed at hand lists: its feed is loading, failing or without it. */
+export function UnlistedTile({ id }: { id: string }): ReactElement {
+  const name = useFavorite(id)?.name ?? 'Saved camera';
+  const isLoading = useFeed('cameras', regionOf(id)).status === 'loading';
+  const caption = isLoading ? 'Loading' : 'Not listed right now';
   return (
-    <TileFrame id={id} name={name} caption="Not in the camera list" spoken="not in the camera list" grayed>
-      <NoPicture reason="Image unavailable" />
+    <TileFrame id={id} name={name} caption={caption} spoken={caption} grayed>
+      <NoPicture reason={isLoading ? 'Loading' : 'Image unavailable'} />
     </TileFrame>
   );
 }

@@ -7,6 +7,7 @@ import { VERSION } from '../version';
 import { deviceRoutes } from './devices';
 import { answerError } from './errors';
 import { feedRoutes } from './feeds';
+import { imageTimeRoutes } from './image-times';
 import { operationRoutes } from './operations';
 import type { Api, Services } from './services';
 import { openWebApp, serveWebApp } from './web-app';
@@ -68,6 +69,7 @@ export async function buildApp(services: Services, log: FastifyBaseLogger): Prom
         addHeadersOnExceeding: quiet,
       });
       feedRoutes(api, services);
+      imageTimeRoutes(api, services);
       deviceRoutes(api, services);
       api.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
     },

@@ -1,0 +1,1 @@
+export { CamerasTab as default } from '@/components/cameras/CamerasTab';
