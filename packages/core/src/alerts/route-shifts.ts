@@ -8,6 +8,7 @@ import type { ConditionSegment } from '../schemas/conditions';
 import type { RouteOptions } from '../schemas/device';
 import type { RoadEvent } from '../schemas/events';
 import { eventSpan, inStretch, segmentSpan, type Span } from '../stretch';
+import { clip } from '../text';
 import { HOUR, iso } from '../time';
 import { type Notice, topicOf, wordedNotice } from './notices';
 
@@ -184,7 +185,7 @@ export function routeNotice(
   const { bodyWithZone, zone, ...worded } = wordedNotice(routeId, title, () => parts.join(' '), context);
   const id = `${topic}/conditions/${iso(context.now)}/${named.map((shift) => shifts.indexOf(shift)).join('.')}+${unnamed}`;
   const urgent = lead.turn !== 'worse';
-  const subject = urgent && topic === routeId ? `${routeId}${lead.where}` : topic;
+  const subject = urgent && topic === routeId ? clip(`${routeId}${lead.where}`, 200) : topic;
   return {
     message: { id, kind: 'route', routeId, subject, reason: 'conditions', ...worded, urgent },
     bodyWithZone,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { eventIdSchema } from '../schemas/device';
 import type { Report } from './reports';
 
 /** What one successful fetch of a source held. A failed fetch throws, and has no reading. */
@@ -42,6 +43,14 @@ function idOrNull<Row>(row: Row, { idOf }: RowReader<Row>): string | null {
   }
 }
 
+/** An id has to be stored, indexed and sent back by a phone. */
+function withUsableIds(report: Report): Report {
+  const { value } = report;
+  const ids = 'jobId' in value ? [value.id, value.jobId ?? value.id] : [value.id];
+  if (ids.every((id) => eventIdSchema.safeParse(id).success)) return report;
+  throw new Error('id: must be printable text of at most 300 characters');
+}
+
 /** Reads each row alone, so that a broken one never blocks the others. */
 export function readRows<Row>(rows: readonly Row[], reader: RowReader<Row>): Reading {
   const reading: Reading = { rowCount: rows.length, reports: [], broken: [], skipped: {} };
@@ -49,7 +58,7 @@ export function readRows<Row>(rows: readonly Row[], reader: RowReader<Row>): Rea
     try {
       const result = reader.read(row);
       if ('skip' in result) reading.skipped[result.skip] = (reading.skipped[result.skip] ?? 0) + 1;
-      else reading.reports.push(...[result].flat());
+      else reading.reports.push(...[result].flat().map(withUsableIds));
     } catch (error) {
       reading.broken.push({ id: idOrNull(row, reader), why: explain(error) });
     }

@@ -68,6 +68,14 @@ test('an unknown type is "other", an unknown condition "unknown", and 0,0 is now
   expect(reports[0].value.condition).toBe('unknown');
 });
 
+test('an id that could not be stored breaks only its own row', () => {
+  const { reports, broken } = read({ ...CLEAN, id: 'a\u0000b' }, CLEAN);
+  expect([reports.length, broken[0].why]).toEqual([
+    1,
+    'id: must be printable text of at most 300 characters',
+  ]);
+});
+
 test('a body that is no array fails the poll', () => {
   expect(() => readStandIn('incidents', { error: 'busy' }, NAMING)).toThrow('must be a JSON array');
 });
