@@ -21,13 +21,13 @@ export function WinterWarning({ regionId, style }: Props): ReactElement | null {
   const region = useRegion(regionId);
   const view = useTimeView(region?.timeZone);
   const [warning, ...others] = winterWarnings(useFeed('weather-alerts', regionId).rows ?? [], view.now);
-  if (!region || !warning) return null;
+  if (!warning) return null;
   const span = alertSpan(warning, view);
   return (
     <View style={[styles.banner, style]}>
       <Touchable
         label={`${warning.event} for ${warning.areaDesc}. ${span}`}
-        onPress={() => openAlert(warning.id, region.id)}
+        onPress={() => openAlert(warning.id)}
         style={styles.warning}
       >
         <Icon name="weather" color="red" />

@@ -1,9 +1,18 @@
 import { ALERT_SEVERITIES, formatTime, isWinterAlert, type TimeView, type WeatherAlert } from '@roads/core';
+import type { Hue } from '@/constants/palette';
+
+export const SEVERITY_LOOKS: Record<WeatherAlert['severity'], { word: string; hue: Hue }> = {
+  extreme: { word: 'Extreme', hue: 'pink' },
+  severe: { word: 'Severe', hue: 'red' },
+  moderate: { word: 'Moderate', hue: 'yellow' },
+  minor: { word: 'Minor', hue: 'sky' },
+  unknown: { word: 'Not rated', hue: 'gray' },
+};
 
 const isWarning = ({ event }: WeatherAlert): boolean => /\bwarning\b/i.test(event);
 
 export const hasExpired = ({ expires }: WeatherAlert, now: number): boolean => Date.parse(expires) <= now;
-export const hasBegun = ({ onset }: WeatherAlert, now: number): boolean => Date.parse(onset) <= now;
+const hasBegun = ({ onset }: WeatherAlert, now: number): boolean => Date.parse(onset) <= now;
 
 /** A watch and its warning share a severity, and an avalanche warning has none, so the event's name goes first. */
 function rankOf(alert: WeatherAlert, now: number): number[] {
