@@ -18,11 +18,28 @@ const config: ExpoConfig = {
     appleTeamId: APPLE_TEAM_ID,
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`] },
   },
-  android: { package: APP_ID, googleServicesFile: GOOGLE_SERVICES_FILE },
+  android: {
+    package: APP_ID,
+    googleServicesFile: GOOGLE_SERVICES_FILE,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
   web: { output: 'single' },
   plugins: [
     'expo-router',
     '@bacons/apple-targets',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Shows where you are on the map, and what is near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-notifications', { color: AMBER, defaultChannel: 'incidents' }],
     ['react-native-maps', { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
   ],
