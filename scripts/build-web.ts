@@ -6,6 +6,7 @@ import { join, resolve, sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
+import { makeBaseMap } from './make-base-map';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf)$/;
 /** The last two levels take ten times as long to save a few percent. */
@@ -60,5 +61,6 @@ function precompress(): void {
 }
 
 exportApp();
+makeBaseMap(outDir);
 bundleServiceWorker();
 precompress();
