@@ -37,7 +37,7 @@ const namesOf = (rows) =>
   );
 const sections = (page) => namesOf(button(page, /Updated .* ago\.$/));
 
-test.use({ viewport: { width: 390, height: 1600 } });
+test.use({ viewport: { width: 390, height: 1600 }, permissions: ['notifications'] });
 
 test('acceptance check 10: filtering road conditions to icy shows only icy segments', async ({
   page,
@@ -57,7 +57,7 @@ test('acceptance check 10: filtering road conditions to icy shows only icy segme
   await button(page, 'Icy, 2').click();
   await expect.poll(() => sections(page)).toEqual(['Kingvale to Norden', 'Echo Summit']);
 
-  await page.getByRole('searchbox').fill('us 50');
+  await page.getByRole('searchbox', { name: 'Search by route or place' }).fill('us 50');
   await expect.poll(() => sections(page)).toEqual(['Echo Summit']);
   await button(page, /^Echo Summit/).click();
   await expect(page).toHaveURL(/\/\?segment=standin%3AEcho(%20|\+)Summit$/);
@@ -130,8 +130,7 @@ test('a route has no reported problems only while every feed answers', async ({ 
   await expect(clear).toBeHidden();
 });
 
-test('a conditions alert opens the route page', async ({ page, context, launch }) => {
-  await context.grantPermissions(['notifications']);
+test('a conditions alert opens the route page', async ({ page, launch }) => {
   const product = await launch(quiet);
   await openApp(page, product, I80);
   await button(page, 'Add to My routes').click();

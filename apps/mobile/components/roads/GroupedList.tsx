@@ -79,7 +79,7 @@ export function GroupedList<T>(props: Props<T>): ReactElement {
 
   function renderLine({ item }: { item: Line<T> }): ReactElement {
     if (item.index === null) return <Heading group={item.group} />;
-    if (kindOfLine(item) === 'card') return <View style={styles.apart}>{renderRow(item.row)}</View>;
+    if (kindOfLine(item) === 'card') return renderRow(item.row);
     const isLast = item.index === item.group.rows.length - 1;
     return (
       <View style={[styles.row, item.index === 0 ? styles.first : styles.later, isLast && styles.last]}>
@@ -106,7 +106,6 @@ const useStyles = themedStyles(({ colors }) => ({
   heading: { gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
   headingLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   title: { flex: 1 },
-  apart: { paddingBottom: SPACE.sm },
   row: { backgroundColor: colors.card, overflow: 'hidden', borderCurve: 'continuous' },
   first: { borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   later: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.hairline },

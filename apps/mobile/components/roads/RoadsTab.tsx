@@ -20,15 +20,18 @@ export function RoadsTab(): ReactElement {
   const Pane = PANES[shown];
   return (
     <Screen scroll={false}>
-      <View style={styles.controls}>
-        <Segmented label="Show" options={OPTIONS} value={shown} onChange={setShown} />
-        <SearchField label="Search by route or place" value={typed} onChangeText={setTyped} />
+      <View testID="roads" style={styles.fill}>
+        <View style={styles.controls}>
+          <Segmented label="Show" options={OPTIONS} value={shown} onChange={setShown} />
+          <SearchField label="Search by route or place" value={typed} onChangeText={setTyped} />
+        </View>
+        <Pane key={regionId} query={query} />
       </View>
-      <Pane key={regionId} query={query} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

@@ -3,6 +3,7 @@ import { router, Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, FeedBanner, FeedPlaceholder, Screen, Segmented } from '@/components/ui';
+import { WinterWarning } from '@/components/weather/WinterWarning';
 import { SPACE } from '@/constants/layout';
 import { useTimeView } from '@/lib/clock';
 import { useFeed, useRegion, useRegions } from '@/lib/feeds';
@@ -51,6 +52,7 @@ function Route({ route, region }: { route: ListedRoute; region: Region }): React
           />
         </>
       )}
+      <WinterWarning regionId={region.id} />
       <FollowRoute route={route} landmarks={page.landmarks} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { regionOf, roadSearch, type Route } from '@roads/core';
 import { type ReactElement, useMemo } from 'react';
 import { EmptyState, FeedPlaceholder, FeedStatus } from '@/components/ui';
+import { WinterWarning } from '@/components/weather/WinterWarning';
 import { useFeed, useRegion } from '@/lib/feeds';
 import { closedFirst, onRoute, useRoadFeeds } from '@/lib/roads/feeds';
 import { useMyRoutes } from '@/lib/stores/my-routes';
@@ -69,7 +70,12 @@ export function RoutesPane({ query }: { query: string }): ReactElement {
           <FarRouteRow route={route} />
         )
       }
-      header={<FeedStatus feed={feeds.coverage} />}
+      header={
+        <>
+          <FeedStatus feed={feeds.coverage} />
+          <WinterWarning />
+        </>
+      }
       footer={<FeedPlaceholder feed={listed} what="routes" />}
       empty={
         listed.rows && (

@@ -1,11 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { useMyRoutes } from '@/lib/stores/my-routes';
 import { useSettings } from '@/lib/stores/settings';
 import { advance, renderApp } from '@/testing/render-app';
 
-const rows = (name) => screen.queryAllByRole('button', { name });
+/** iOS mounts every tab at once, and other tabs have searches and routes too. */
+const page = () => (screen.queryByTestId('roads') ? within(screen.getByTestId('roads')) : screen);
+const rows = (name) => page().queryAllByRole('button', { name });
 async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+  fireEvent.press(page().getByRole('button', { name }));
   await advance();
 }
 const followed = () => useMyRoutes.getState().routes;
@@ -37,7 +39,7 @@ it('acceptance check 10: filtering road conditions to icy shows only icy segment
 
 it('finds a route by its number, adds it to My routes and opens its page', async () => {
   const app = await renderApp('/roads');
-  fireEvent.changeText(screen.getByRole('searchbox'), 'interstate 80');
+  fireEvent.changeText(page().getByRole('searchbox', { name: 'Search by route or place' }), 'interstate 80');
   await advance();
   expect(rows(/^US-50\./)).toHaveLength(0);
   await press('Add I-80 to My routes');

@@ -1,11 +1,12 @@
 import type { TimeView } from '@roads/core';
 import type { ReactElement } from 'react';
+import { CameraStrip } from '@/components/cameras/CameraStrip';
+import { IncidentRow } from '@/components/incidents/IncidentRow';
 import { TYPE_LOOKS } from '@/constants/looks';
 import { isSegment, type Post, withoutEchoes } from '@/lib/roads/report';
 import type { RoutePage } from '@/lib/roads/route-page';
 import { chainRules } from '@/lib/roads/summary';
 import { ChainPlaceRow, ChainRuleRow } from './ChainRows';
-import { EventRow } from './EventRow';
 import type { Group } from './GroupedList';
 import { JobRow } from './JobRow';
 import { PlowRow } from './PlowRow';
@@ -20,7 +21,7 @@ export interface PageRow {
 function reportRow(source: Post['source']): PageRow {
   return isSegment(source)
     ? { key: source.id, kind: 'segment', element: <SegmentRow segment={source} onRoute /> }
-    : { key: source.id, kind: 'card', element: <EventRow event={source} /> };
+    : { key: source.id, kind: 'card', element: <IncidentRow event={source} /> };
 }
 
 function chainRows({ report }: RoutePage, who: 'cars' | 'trucks'): PageRow[] {
@@ -36,7 +37,7 @@ function chainRows({ report }: RoutePage, who: 'cars' | 'trucks'): PageRow[] {
 
 /** The route page's lists, in the order that a driver asks. */
 export function routeGroups(page: RoutePage, view: TimeView): Group<PageRow>[] {
-  const { report, jobs, plows } = page;
+  const { report, cameras, jobs, plows } = page;
   // Events and segments are drawn differently, so each kind has its own run of rows.
   const closed = [...new Set(withoutEchoes(report.closures).map(({ source }) => source))];
   return [
@@ -59,6 +60,12 @@ export function routeGroups(page: RoutePage, view: TimeView): Group<PageRow>[] {
       count: null,
     },
     { title: 'Incidents', rows: report.incidents.map(reportRow) },
+    {
+      title: 'Cameras',
+      count: cameras.length,
+      rows:
+        cameras.length > 0 ? [{ key: 'all', kind: 'card', element: <CameraStrip cameras={cameras} /> }] : [],
+    },
     { title: 'Conditions', rows: report.segments.map(reportRow) },
     {
       title: 'Planned in the next 7 days',
