@@ -1,13 +1,16 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { RegionPicker } from './RegionPicker';
+import { RouteStep } from './RouteStep';
 
 export function Welcome({ onDone }: { onDone: () => void }): ReactElement {
   const { top } = useSafeAreaInsets();
+  const [hasRegion, setHasRegion] = useState(false);
+  if (hasRegion) return <RouteStep onBack={() => setHasRegion(false)} onDone={onDone} />;
   return (
     <View style={[styles.page, { paddingTop: top }]}>
       <Screen>
@@ -21,7 +24,7 @@ export function Welcome({ onDone }: { onDone: () => void }): ReactElement {
             You can change this later in Settings.
           </Text>
         </View>
-        <RegionPicker onPicked={onDone} />
+        <RegionPicker onPicked={() => setHasRegion(true)} />
       </Screen>
     </View>
   );
