@@ -4,7 +4,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { PBXNativeTarget, XcodeProject } from '@bacons/xcode';
-import plist from '@expo/plist';
+import { parse as parsePlist } from '@expo/plist/build/parse.js';
 import { SaxesParser } from 'saxes';
 
 /** A copy of apps/mobile in which `expo prebuild` has run. */
@@ -15,7 +15,7 @@ const PACKAGE = 'app.roadconditions.widgets';
 const MODULE = 'modules/camera-widgets';
 
 const read = (...path: string[]): string => readFileSync(join(APP, ...path), 'utf8');
-const readPlist = (path: unknown): Record<string, unknown> => plist.default.parse(read('ios', String(path)));
+const readPlist = (path: unknown): Record<string, unknown> => parsePlist(read('ios', String(path)));
 
 interface Tag {
   name: string;

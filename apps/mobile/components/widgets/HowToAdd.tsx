@@ -28,8 +28,8 @@ export function HowToAdd(): ReactElement {
         </View>
       ))}
       <Text variant="caption" color="muted">
-        {isIos && 'Widgets need iOS 17 or later. '}A widget refreshes at most every 15 minutes, and often
-        less, so check the time on its image. Tap it for the latest.
+        {isIos && 'Widgets need iOS 17 or later. '}A widget refreshes at most every 15 minutes, when the phone
+        allows, so check the time on its image. Tap it for the latest.
       </Text>
     </Card>
   );
