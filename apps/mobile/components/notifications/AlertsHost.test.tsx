@@ -151,6 +151,16 @@ test('the first Track explains before asking, and a denial keeps the tracking', 
   expect(useTracking.getState().tracked).toMatchObject([{ incidentId: ID }]);
 });
 
+test('choosing routes asks for permission only once the checklist is closed', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  await launch();
+  await press(button(/Choose routes/));
+  await press(screen.getByRole('checkbox', { name: 'I-80' }));
+  expect(screen.queryByText('Allow notifications')).toBeNull();
+  await press(button('Close'));
+  expect(button('Allow notifications')).toBeTruthy();
+});
+
 test('the token is sent, and again when it rotates; Android has its channels', async () => {
   const save = jest.spyOn(backend, 'saveDevice');
   await launch();

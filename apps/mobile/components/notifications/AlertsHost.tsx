@@ -14,20 +14,22 @@ import { useStorageTrouble } from '@/lib/stores/trouble';
 import { AlertStatus } from './AlertStatus';
 import { MessageBanner } from './MessageBanner';
 import { PermissionPrompt } from './PermissionPrompt';
+import { useIsChoosingRoutes } from './RouteChecklist';
 
 const open = (payload: unknown): void => router.navigate(destinationOf(payload));
 
-/** Choosing a route also calls for permission, but not in the middle of first launch. */
+/** Choosing a route also calls for permission, but not in the middle of the checklist or of first launch. */
 function RouteOffer(): null {
   const alerting = useMyRoutes(({ routes }) => routes.filter(({ alerts }) => alerts).length);
-  const isWelcoming = usePathname() === '/welcome';
+  const isChoosing = useIsChoosingRoutes();
+  const isBusy = usePathname() === '/welcome' || isChoosing;
   const before = useRef(alerting);
   useEffect(() => {
-    if (isWelcoming) return;
+    if (isBusy) return;
     const canAsk = useLink.getState().permission === 'undetermined' && useAlertPrefs.getState().enabled;
     if (alerting > before.current && canAsk) void offerPermission();
     before.current = alerting;
-  }, [alerting, isWelcoming]);
+  }, [alerting, isBusy]);
   return null;
 }
 

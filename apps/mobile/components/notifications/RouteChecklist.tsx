@@ -1,6 +1,7 @@
 import { roadSearch, type Route } from '@roads/core';
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 import {
   CheckboxRow,
   Divider,
@@ -22,6 +23,8 @@ const GROUPS: [Route['group'], string][] = [
   ['state', 'State routes'],
 ];
 
+export const useIsChoosingRoutes = create<boolean>(() => false);
+
 const RouteChoice = memo(function RouteChoice({ route }: { route: Route }): ReactElement {
   const isMine = useMyRoute(route.id) !== undefined;
   return (
@@ -41,6 +44,10 @@ const RouteChoice = memo(function RouteChoice({ route }: { route: Route }): Reac
 export function RouteChecklist(): ReactElement {
   const { rows, status, refresh } = useFeed('routes');
   const [query, setQuery] = useState('');
+  useEffect(() => {
+    useIsChoosingRoutes.setState(true);
+    return () => useIsChoosingRoutes.setState(false);
+  }, []);
   const items = useMemo(() => {
     const matches = roadSearch(query);
     const found = (rows ?? []).filter(({ id, label }) => matches(id, () => label));
