@@ -15,6 +15,7 @@ import { idOf, useSlots } from '@/lib/cameras/catalog';
 import { type CameraGroup, renamed, withoutCameras, withoutGroup } from '@/lib/cameras/group-rules';
 import { changeGroups, useGroups } from '@/lib/cameras/groups';
 import { CameraPicker } from './CameraPicker';
+import { CameraSync } from './CameraSync';
 import { fillOf } from './group-parts';
 import { GroupNameSheet } from './GroupNameSheet';
 
@@ -70,6 +71,7 @@ function Editor({ group }: { group: CameraGroup }): ReactElement {
           leave();
         }}
       />
+      <CameraSync />
     </Screen>
   );
 }

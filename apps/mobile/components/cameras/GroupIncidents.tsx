@@ -1,7 +1,7 @@
 import { type Camera, grouped, regionOf } from '@roads/core';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EventRow } from '@/components/roads/EventRow';
+import { IncidentRow } from '@/components/incidents/IncidentRow';
 import { FeedPlaceholder, FeedStatus, SectionHeading, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import type { Slot } from '@/lib/cameras/catalog';
@@ -22,7 +22,7 @@ function RegionIncidents({ regionId, cameras }: { regionId: string; cameras: Cam
         </Text>
       )}
       {incidents.map((event) => (
-        <EventRow key={event.id} event={event} />
+        <IncidentRow key={event.id} event={event} />
       ))}
     </View>
   );
