@@ -11,6 +11,8 @@ export async function renderApp(url = '/', { regionId = 'sample' } = {}) {
   await useSettings.ready;
   useSettings.setState({ regionId });
   const app = renderRouter('app', { initialUrl: url });
+  // The screens mount once storage is read, and only then ask for their data.
+  await advance();
   await advance();
   return app;
 }

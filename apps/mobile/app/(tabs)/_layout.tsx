@@ -1,12 +1,13 @@
 import { Redirect, usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { TabBar } from '@/components/navigation/TabBar';
 import { useUnreadCount } from '@/lib/push';
 import { useSettings } from '@/lib/stores/settings';
 
 /** A redirect waits for the focus, so a link to an incident opens first and the question comes after. */
 function ToWelcome(): ReactElement {
-  return <Redirect href={{ pathname: '/welcome', params: { next: usePathname() } }} />;
+  const [href] = useState({ pathname: '/welcome', params: { next: usePathname() } } as const);
+  return <Redirect href={href} />;
 }
 
 export default function TabsLayout(): ReactElement {
