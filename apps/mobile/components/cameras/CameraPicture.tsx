@@ -65,9 +65,8 @@ const useStyles = themedStyles(({ colors }) => ({
   badges: {
     position: 'absolute',
     inset: SPACE.sm - SPACE.xxs,
-    flexDirection: 'column-reverse',
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
+    gap: SPACE.xs,
   },
   age: {
     paddingHorizontal: SPACE.sm - SPACE.xxs,
