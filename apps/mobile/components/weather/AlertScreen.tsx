@@ -1,5 +1,4 @@
 import { regionOf } from '@roads/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, FeedBanner, FeedPlaceholder, FeedStatus, Screen, Text } from '@/components/ui';
@@ -9,6 +8,7 @@ import { alertSpan, hasExpired } from '@/lib/weather/alerts';
 import { passagesOf } from '@/lib/weather/bulletin';
 import { useWeatherTime } from '@/lib/weather/zone';
 import { Bulletin } from './Bulletin';
+import { openWeather } from './open';
 import { SeverityBadge } from './SeverityBadge';
 
 export function AlertScreen({ id }: { id: string }): ReactElement {
@@ -26,10 +26,7 @@ export function AlertScreen({ id }: { id: string }): ReactElement {
             icon="weather"
             title={alert ? 'This alert has expired' : "This alert isn't in the latest list"}
             message="A newer one may have replaced it."
-            action={{
-              label: 'See current alerts',
-              onPress: () => router.dismissTo('/more/weather', { withAnchor: true }),
-            }}
+            action={{ label: 'See current alerts', onPress: openWeather }}
           />
         )}
       </Screen>

@@ -60,7 +60,7 @@ export function AlertsCard({ region }: { region: Region }): ReactElement {
         key={String(isNationwide)}
         rows={alerts}
         what={WHAT}
-        empty="No current watches or warnings are listed."
+        empty={`No current ${isNationwide ? 'winter ' : ''}watches or warnings are listed.`}
         renderRow={(alert) => <AlertRow alert={alert} view={view} />}
       />
     </WeatherCard>

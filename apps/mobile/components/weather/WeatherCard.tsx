@@ -33,8 +33,8 @@ export function WeatherCard({
 }: Props): ReactElement {
   const now = useNow();
   const status = broken ? 'error' : cardStatusOf(feed);
-  const age = status === 'live' && feed.asOf && `Updated ${formatAge(feed.asOf, now)}`;
-  const foot = feed.rows ? [note, age].filter(Boolean).join(' · ') : '';
+  const age = status === 'live' && feed.asOf && `Checked ${formatAge(feed.asOf, now)}`;
+  const foot = feed.rows ? [note, age].filter(Boolean).join('\n') : '';
   return (
     <Card title={title} icon={icon} status={status} onRefresh={feed.refresh} refreshing={feed.refreshing}>
       {controls}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -7,7 +6,7 @@ import { useTimeView } from '@/lib/clock';
 import { useFeed, useRegion } from '@/lib/feeds';
 import { themedStyles, tint } from '@/lib/theme';
 import { alertSpan, winterWarnings } from '@/lib/weather/alerts';
-import { openAlert } from './open';
+import { openAlert, openWeather } from './open';
 
 interface Props {
   /** The region on show, unless given. */
@@ -40,7 +39,7 @@ export function WinterWarning({ regionId, style }: Props): ReactElement | null {
       {others.length > 0 && (
         <Touchable
           label={`${others.length} more winter ${others.length === 1 ? 'warning' : 'warnings'}`}
-          onPress={() => router.push('/more/weather', { withAnchor: true })}
+          onPress={openWeather}
           style={styles.more}
         >
           <Text variant="label">{`+${others.length}`}</Text>
