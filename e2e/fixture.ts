@@ -7,6 +7,7 @@ import { startProduct } from '../apps/server/src/testing/product';
 import { startStandIn } from '../apps/server/src/testing/stand-in';
 
 export { expect };
+export { openApp } from './open-app';
 export { incidentRow } from '../apps/server/src/testing/stand-in';
 
 type StandIn = Awaited<ReturnType<typeof startStandIn>>;
@@ -31,15 +32,6 @@ export const test = base.extend<{ launch: (feeds?, settings?) => Promise<Product
     expect(crashes, 'uncaught errors in the page').toEqual([]);
   },
 });
-
-/** Goes through first launch, picking `region` and no routes, and then opens `path`. */
-export async function openApp(page, { url }, path = '/', region = 'Stand-in') {
-  await page.goto(url);
-  await page.getByText(region, { exact: true }).click();
-  await page.getByRole('button', { name: /^skip/i }).click();
-  await page.waitForURL(({ pathname }) => !pathname.startsWith('/welcome'));
-  if (path !== '/') await page.goto(url + path);
-}
 
 /** What axe finds serious or critical on the page as it stands. */
 export async function seriousFindings(page) {
