@@ -46,7 +46,7 @@ async function createGroup(page, name, numbers = []) {
 
 async function pick(page, number) {
   await page.getByLabel('Search cameras to add').fill(`exit ${number}`);
-  await page.getByRole('checkbox', { name: `Exit ${number},` }).click();
+  await page.getByRole('checkbox', { name: `Exit ${number} I-80` }).click();
 }
 
 test('acceptance check 1: on a fresh install, Groups shows an empty state and "Create group"', async ({
@@ -87,7 +87,7 @@ test('acceptance check 3: a 31st camera shows the limit, and the count stays 30'
   const sheet = page.getByRole('dialog');
   await expect(sheet.getByText('A group holds at most 30 cameras')).toBeVisible();
   await expect(sheet.getByText('30 of 30 cameras')).toBeVisible();
-  await expect(sheet.getByRole('checkbox', { name: 'Exit 31,' })).not.toBeChecked();
+  await expect(sheet.getByRole('checkbox', { name: 'Exit 31 I-80' })).not.toBeChecked();
 });
 
 test('acceptance check 4: an empty name keeps Save disabled, and a duplicate is "already used"', async ({

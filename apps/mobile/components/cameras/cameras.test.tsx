@@ -135,7 +135,8 @@ it('keeps a picture and its age on screen until the next one has loaded', async 
   jest.spyOn(backend, 'cameraImageTimes').mockImplementation(async () => ({
     data: { [camera.id]: new Date(Date.now() - (ages.shift() + 0.5) * MINUTE).toISOString() },
   }));
-  const picture = (which) => screen.getByTestId(`${which}-picture`, { includeHiddenElements: true });
+  const picture = (which) =>
+    screen.getAllByTestId(`${which}-picture`, { includeHiddenElements: true }).at(-1);
   const load = () => act(() => picture('coming').props.onLoad({ nativeEvent: {} }));
 
   await renderApp(`/camera/${camera.id}`);

@@ -26,7 +26,8 @@ describe('incidents along cameras', () => {
     incident('at the junction', 39, -120.001, US_50),
     incident('long closure', 39, -120.6, { endLat: 39, endLon: -119, isFullClosure: true }),
   ];
-  const along = (...cameras) => incidentsAlong(cameras, incidents).map(({ id }) => id);
+  const reported = incidents.map((event) => ({ ...event, updatedAt: '2026-01-05T08:00:00.000Z' }));
+  const along = (...cameras) => incidentsAlong(cameras, reported).map(({ id }) => id);
 
   it('covers the road between the outermost cameras, closures first', () => {
     expect(along(camera('a', 39, -120), camera('b', 39, -121))).toEqual([
