@@ -12,7 +12,7 @@ import { themedStyles } from '@/lib/theme';
 interface Props {
   region: Region;
   feeds: MapFeeds;
-  refresh: () => void;
+  refresh: () => Promise<void>;
   refreshing: boolean;
 }
 

@@ -62,7 +62,8 @@ export function RegionMap({ region }: { region: Region }): ReactElement {
   }
 
   const refreshing = LAYER_NAMES.some((layer) => feeds[layer].refreshing);
-  const refresh = (): void => LAYER_NAMES.forEach((layer) => feeds[layer].refresh());
+  const refresh = async (): Promise<void> =>
+    void (await Promise.all(LAYER_NAMES.map((layer) => feeds[layer].refresh())));
   // Only iOS runs the screen on under its tab bar.
   const bottom = Platform.OS === 'ios' ? insets.bottom : 0;
   const sides = { left: insets.left, right: insets.right };

@@ -27,7 +27,8 @@ export interface FeedView<F extends FeedName = FeedName> {
   missing: string[];
   /** A refresh that the user asked for is under way. */
   refreshing: boolean;
-  refresh: () => void;
+  /** Settles when the refresh has ended, however it went. */
+  refresh: () => Promise<void>;
 }
 
 const NONE: string[] = [];
@@ -83,7 +84,7 @@ export function useFeed<F extends FeedName>(name: F, regionId?: string | null): 
   const [refreshing, setRefreshing] = useState(false);
   const refresh = useCallback(() => {
     setRefreshing(true);
-    void queryClient
+    return queryClient
       .refetchQueries({ queryKey: feedKey(id, name) }, { cancelRefetch: false })
       .finally(() => setRefreshing(false));
   }, [id, name]);

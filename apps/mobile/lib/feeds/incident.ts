@@ -21,7 +21,7 @@ export interface IncidentView {
   /** When what is shown was last known to be current. */
   asOf: string | undefined;
   refreshing: boolean;
-  refresh: () => void;
+  refresh: () => Promise<void>;
 }
 
 interface Sighting {
@@ -93,9 +93,9 @@ export function useIncident(id: string): IncidentView {
     if (data) noteLatest([data.data]);
   }, [data]);
   const isBehind = data !== undefined && latest !== undefined && latest.event.updatedAt > data.data.updatedAt;
-  const refresh = useCallback(() => void refetch(), [refetch]);
+  const refresh = useCallback(async () => void (await refetch()), [refetch]);
   useEffect(() => {
-    if (isBehind) refresh();
+    if (isBehind) void refresh();
   }, [isBehind, refresh]);
 
   return {

@@ -43,10 +43,10 @@ export async function restoreRegions(): Promise<void> {
 
 export interface RegionsView extends Partial<Regions> {
   status: 'loading' | 'ready' | 'unavailable';
-  refresh: () => void;
+  refresh: () => Promise<void>;
 }
 
-const refresh = (): void => void queryClient.refetchQueries({ queryKey: regionsQuery.queryKey });
+const refresh = (): Promise<void> => queryClient.refetchQueries({ queryKey: regionsQuery.queryKey });
 
 /** Only reads: `DataProvider` keeps the list fresh, so that a row which needs its zone starts no request. */
 const readOnly = { ...regionsQuery, enabled: false };
