@@ -34,6 +34,7 @@ jest.mock('react-native-maps', () => ({
   Marker: mockView('marker', ['showCallout', 'hideCallout', 'redraw']),
   Callout: mockView('callout'),
   Polyline: mockView('polyline'),
+  Polygon: mockView('polygon'),
   UrlTile: mockView('url-tile'),
   WMSTile: mockView('wms-tile'),
   Overlay: mockView('overlay'),

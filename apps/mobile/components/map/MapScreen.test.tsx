@@ -8,9 +8,6 @@ import { useLayers } from '@/lib/map/layers';
 import { useSettings } from '@/lib/stores/settings';
 import { advance, renderApp } from '@/testing/render-app';
 
-const maps = jest.requireMock('react-native-maps');
-maps.Polygon ??= maps.Overlay;
-
 /** iOS mounts every tab at once, and the others have banners too. */
 const map = () => within(screen.getByTestId('region-map'));
 const pinLabels = () =>
@@ -89,6 +86,15 @@ describe('the map', () => {
     expect(map().getAllByTestId('polyline')).toHaveLength(32);
   });
 
+  it('gives a lesser layer that failed a small note instead of the alarm', async () => {
+    await renderApp();
+    failFeeds(503, 'plows');
+    await act(clearCache);
+    await advance(10_000);
+    expect(map().getByText('Plows unavailable')).toBeOnTheScreen();
+    expect(map().queryByText('Data unavailable, retry')).toBeNull();
+  });
+
   it('switches a layer with its chip, and says when the incidents are hidden', async () => {
     await renderApp();
     await pressButton('Conditions, 32');
@@ -153,7 +159,7 @@ describe('the map', () => {
     useSettings.setState({ mapStyle: 'hybrid' });
     await renderApp();
     await pressButton('Radar');
-    expect(map().UNSAFE_getAllByType(maps.Polygon)).toHaveLength(5);
+    expect(map().getAllByTestId('polygon')).toHaveLength(5);
     expect(map().getByText(/^Radar at .*\d:\d[05] [AP]M/)).toBeOnTheScreen();
     expect(map().getByTestId('map')).toHaveProp('mapType', 'hybrid');
   });

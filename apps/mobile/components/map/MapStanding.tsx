@@ -1,13 +1,16 @@
-import { formatAge, formatTime, type Region } from '@roads/core';
+import { capitalise, formatAge, formatTime, type Region } from '@roads/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { cardStatusOf, FeedBanner, Notice, Text } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { useTimeView } from '@/lib/clock';
 import type { MapFeeds } from '@/lib/map/feeds';
-import { LAYER_NAMES, layerWords, useLayers } from '@/lib/map/layers';
+import { type Layer, LAYER_NAMES, layerWords, useLayers } from '@/lib/map/layers';
 import { mapStatus } from '@/lib/map/status';
 import { themedStyles } from '@/lib/theme';
+
+/** A map without one of these looks like clear roads. */
+const ESSENTIAL: Layer[] = ['incidents', 'conditions'];
 
 interface Props {
   region: Region;
@@ -26,8 +29,10 @@ export function MapStanding({ region, feeds, refresh, refreshing }: Props): Reac
   const feed = { ...status, refresh, refreshing };
   const isLive = cardStatusOf({ ...feed, status: 'ready' }) === 'live';
   const scan = feeds.radar.rows?.[0];
+  const isAlarming = unavailable.some((layer) => ESSENTIAL.includes(layer)) || status.asOf === undefined;
   const notes = [
     isLive && status.asOf && `${region.name} · updated ${formatAge(status.asOf, view.now)}`,
+    !isAlarming && unavailable.length > 0 && `${capitalise(layerWords(unavailable))} unavailable`,
     loading.length > 0 && `Loading ${layerWords(loading)}…`,
     !layers.incidents && 'Incidents are hidden',
     layers.radar &&
@@ -37,7 +42,7 @@ export function MapStanding({ region, feeds, refresh, refreshing }: Props): Reac
   return (
     <>
       <FeedBanner feed={feed} />
-      {unavailable.length > 0 && (
+      {isAlarming && unavailable.length > 0 && (
         <Notice
           icon="error"
           color="red"

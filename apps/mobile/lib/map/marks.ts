@@ -104,8 +104,10 @@ export function cameraMarks(cameras: readonly Camera[]): Mark[] {
 
 const COMPASS = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
 
+export const headingWords = (degrees: number): string => `heading ${COMPASS[Math.round(degrees / 45) % 8]}`;
+
 export function plowWords({ heading }: Plow): string {
-  return heading === null ? 'Snow plow' : `Snow plow heading ${COMPASS[Math.round(heading / 45) % 8]}`;
+  return heading === null ? 'Snow plow' : `Snow plow ${headingWords(heading)}`;
 }
 
 export function plowMarks(plows: readonly Plow[]): Mark[] {

@@ -21,11 +21,15 @@ import { useLayer, useLeaflet } from './context';
 import { Placed } from './Placed';
 import { tileLayer } from './tile-layer';
 
+/** Undefined while the file can't be had: the pins and roads are drawn without it. */
 function useMapFile<T>(name: string): T | undefined {
-  const queryFn = async (): Promise<T> =>
-    (await fetch(`/${BASE_MAP_FOLDER}/${name}.json`)).json() as Promise<T>;
+  const queryFn = async (): Promise<T> => {
+    const response = await fetch(`/${BASE_MAP_FOLDER}/${name}.json`);
+    if (!response.ok) throw new Error(`The map "${name}" answered ${response.status}.`);
+    return response.json() as Promise<T>;
+  };
   const query = { queryKey: [BASE_MAP_FOLDER, name], queryFn, staleTime: Infinity };
-  return useQuery({ ...query, networkMode: 'always' }, queryClient).data;
+  return useQuery(query, queryClient).data;
 }
 
 interface Props {
