@@ -5,7 +5,7 @@ import { backend, statusOf } from '@/lib/api';
 import { useInbox } from '@/lib/push/inbox';
 import { noteLatest, useTrackedIncident } from '@/lib/push/tracking';
 import { queryClient } from './client';
-import { heldFeed, useFeed } from './feed';
+import { type FeedView, heldFeed, useFeed } from './feed';
 import { intervalOf, refreshingEvery } from './intervals';
 import { useRegion } from './regions';
 import { type Standing, useStanding } from './standing';
@@ -32,11 +32,19 @@ interface Sighting {
 const sighting = (event: RoadEvent | null | undefined, asOf = event?.updatedAt): Sighting[] =>
   event && asOf ? [{ event, asOf }] : [];
 
+/** Whether a whole, current list, made since the event was last seen, should have it and doesn't. */
+function hasLeft({ event, asOf }: Sighting, list: FeedView<'incidents'>): boolean {
+  const isExpected = event.status === 'active' && event.inEffect && !event.schedule;
+  const isTelling = list.complete && list.standing === 'live' && (list.asOf ?? '') > asOf;
+  return isExpected && isTelling && !list.rows?.some(({ id }) => id === event.id);
+}
+
 export const incidentKey = (id: string): string[] => ['incident', id];
 
 export function useIncident(id: string): IncidentView {
   const regionId = regionOf(id);
-  const interval = intervalOf('incidents', useRegion(regionId));
+  const region = useRegion(regionId);
+  const interval = intervalOf('incidents', region);
   const detail = useQuery(
     {
       queryKey: incidentKey(id),
@@ -75,18 +83,17 @@ export function useIncident(id: string): IncidentView {
   }, [id, data, incidents, planned, tracked, told]);
 
   const isForgotten = statusOf(error) === 404;
-  const standing = useStanding(data, isForgotten ? null : error, interval);
-  // A server that lost its data knows no id until it has polled, so its whole, fresh list must agree.
+  // A 404 also comes from a server that lost its data or dropped the region, so it ends nothing by itself.
   const isUnlisted =
-    isForgotten &&
-    incidents.complete &&
-    incidents.standing === 'live' &&
-    !incidents.rows?.some((row) => row.id === id);
+    isForgotten && region !== undefined && latest !== undefined && hasLeft(latest, incidents);
+  const standing = useStanding(
+    data,
+    isForgotten && (isUnlisted || latest?.event.status === 'ended') ? null : error,
+    interval,
+  );
   const incident = useMemo((): RoadEvent | undefined => {
     const event = latest?.event;
-    return isUnlisted && event?.status === 'active' && !event.schedule
-      ? { ...event, status: 'ended', endReason: 'unlisted' }
-      : event;
+    return event && isUnlisted ? { ...event, status: 'ended', endReason: 'unlisted' } : event;
   }, [isUnlisted, latest]);
 
   useEffect(() => {
