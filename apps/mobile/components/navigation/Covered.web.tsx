@@ -1,12 +1,16 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { createContext, type ReactNode, use, useLayoutEffect, useRef } from 'react';
+
+const ParentFocused = createContext(true);
 
 /**
  * A screen beneath another stays laid out, so this takes it out of the keyboard's reach, and hands the
  * focus back to where it was on return.
  */
 export function Covered({ children }: { children: ReactNode }): ReactNode {
-  const focused = useIsFocused();
+  const own = useIsFocused();
+  // Under a covered parent, the parent does the marking: a mark made from here would outlive the cover.
+  const focused = !use(ParentFocused) || own;
   const box = useRef<HTMLDivElement>(null);
 
   useLayoutEffect(() => {
@@ -24,7 +28,7 @@ export function Covered({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <div ref={box} style={{ display: 'contents' }}>
-      {children}
+      <ParentFocused value={own}>{children}</ParentFocused>
     </div>
   );
 }
