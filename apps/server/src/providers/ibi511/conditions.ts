@@ -1,8 +1,6 @@
 import {
   capitalise,
   type Condition,
-  distanceKm,
-  type LatLon,
   looseId,
   type Reading,
   readRows,
@@ -14,9 +12,10 @@ import { z } from 'zod';
 import type { Poll, Site } from '../provider';
 import { conditionsIn } from '../shared/condition-words';
 import { firstDirection, ifReadable } from '../shared/fields';
-import { decodeLine, simplifyLine } from '../shared/lines';
+import { decodeLine } from '../shared/lines';
 import { unshout } from '../shared/prose';
 import { chainsBind, mentionsChains } from './chain-words';
+import { joinPieces } from './pieces';
 import { roadIn, withLocalNames } from './road-names';
 import { rowSchema, time, wordList, words } from './values';
 
@@ -61,18 +60,6 @@ function restrictionOf(text: string): Restriction {
   return { direction: 'both', kind: chainsBind(text) === 'all' ? 'chains' : 'other', text: capitalise(text) };
 }
 
-/** Version 3 sends a line in pieces, which needn't all run the same way. */
-function lineOf(encoded: string[]): LatLon[] {
-  const pieces = encoded.map((piece) => simplifyLine(decodeLine(piece)));
-  let end: LatLon | undefined;
-  return pieces.flatMap((piece) => {
-    const [first, last] = [piece[0], piece.at(-1)];
-    if (end && first && last && distanceKm(end, last) < distanceKm(end, first)) piece.reverse();
-    end = piece.at(-1) ?? end;
-    return piece;
-  });
-}
-
 /** Some sites give no id, and there a segment's name is all that lasts. */
 function segmentId({ id, roadwayname, locationdescription }: Row, site: Site): string {
   return `${site.id}:${id ?? `${roadwayname} ${locationdescription}`.toLowerCase().replace(/\W+/g, '-').slice(0, 160)}`;
@@ -113,7 +100,7 @@ function readSegment(row: Row, site: Site, poll: Poll): Report {
     travelNotAdvised: [...surface, ...row.restriction].some((text) => NOT_ADVISED.test(text)),
     agencyText: said.join(', ') || 'No report',
     restrictions: [...new Set(rules)].map(restrictionOf),
-    polyline: lineOf(row.encodedpolyline),
+    polyline: joinPieces(row.encodedpolyline.map(decodeLine)),
     confirmedAt: row.lastupdated,
   });
 }
