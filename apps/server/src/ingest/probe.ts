@@ -29,6 +29,7 @@ async function probeSource(
     const reading = await source.read({
       now,
       load,
+      holds: () => false,
       unknown: (field, value) => void unknown.push(`${field} = ${JSON.stringify(value)}`),
     });
     const ok = faultIn(reading) === null;

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  entryKey,
   explain,
   type GoodPoll,
   type PollContext,
@@ -85,7 +86,8 @@ export class SourcePoller {
     try {
       const unknown: Poll['unknown'] = (field, value) =>
         this.logOnce({ field, value: value.slice(0, 200) }, 'a value is not understood');
-      reading = await source.read({ now: now(), load: this.loader(signal), unknown });
+      const holds: Poll['holds'] = (id) => state.entries.has(entryKey('event', id));
+      reading = await source.read({ now: now(), load: this.loader(signal), holds, unknown });
     } catch (error) {
       return !signal.aborted && this.fail({ status, state }, error);
     }

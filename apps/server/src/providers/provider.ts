@@ -15,6 +15,8 @@ export interface Poll {
    * on anything but success; its message never holds the query string, where keys travel.
    */
   load<T>(url: string, decode: (answer: Answer) => T | Promise<T>): Promise<T>;
+  /** Whether the source already has an event under this id, for a provider whose choice of id depends on it. */
+  holds(eventId: string): boolean;
   /** Reports a value that the provider's mapping doesn't know. Each is logged once. */
   unknown(field: string, value: string): void;
 }

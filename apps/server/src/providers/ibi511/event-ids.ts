@@ -1,5 +1,5 @@
 import { looseId } from '@roads/core';
-import type { Site } from '../provider';
+import type { Poll, Site } from '../provider';
 import { maybeText } from '../shared/fields';
 import { rowSchema, words } from './values';
 
@@ -13,9 +13,10 @@ const identitySchema = rowSchema({
 
 /**
  * Each row's id. An edited event can come back under a new `ID`, so the id is the upstream system's where there
- * is one. Where that system gives one id to several roads or directions, the oldest keeps it.
+ * is one. Where that system gives one id to several roads or directions, the oldest keeps it, and
+ * the others keep their own `ID` even once the oldest has ended.
  */
-export function eventIds(rows: unknown[], site: Site): Map<unknown, string> {
+export function eventIds(rows: unknown[], site: Site, { holds }: Pick<Poll, 'holds'>): Map<unknown, string> {
   const identities = rows
     .flatMap((row) => {
       const { data } = identitySchema.safeParse(row);
@@ -27,8 +28,9 @@ export function eventIds(rows: unknown[], site: Site): Map<unknown, string> {
   for (const { row, id, sourceid, organization, roadwayname, directionoftravel } of identities) {
     const upstream = sourceid === null ? id : `${organization}-${sourceid.trim()}`.replace(/[^\w.]+/g, '-');
     const side = `${roadwayname} ${directionoftravel}`;
-    if (!owners.has(upstream)) owners.set(upstream, side);
-    ids.set(row, `${site.id}:${owners.get(upstream) === side ? upstream : id}`);
+    const keepsOwn = holds(`${site.id}:${id}`);
+    if (!keepsOwn && !owners.has(upstream)) owners.set(upstream, side);
+    ids.set(row, `${site.id}:${!keepsOwn && owners.get(upstream) === side ? upstream : id}`);
   }
   return ids;
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { fakeSite } from '../testing/poll';
 import { pollSource } from '../testing/source';
 import { ibi511 } from '.';
+import { eventIds } from './event-ids';
 
 const NOW = '2025-06-02T12:00:00Z';
 const START = Date.parse(NOW) / 1000;
@@ -106,6 +107,11 @@ describe('ids', () => {
     expect(
       await ids(row({ ID: 11, DirectionOfTravel: 'South' }), row(), row({ ID: '12', SourceId: '' })),
     ).toEqual(['nb:11', 'nb:ERS-77', 'nb:12']);
+  });
+
+  it('stay with the younger of two when the older ends', () => {
+    const younger = row({ ID: 11, DirectionOfTravel: 'South' });
+    expect(eventIds([younger], { id: 'nb' }, { holds: (id) => id === 'nb:11' }).get(younger)).toBe('nb:11');
   });
 
   it('are known for a broken row, which blocks no other', async () => {

@@ -157,7 +157,7 @@ function readEvent(id: string, row: Row, site: Site, poll: Poll): Report | Skip 
 }
 
 export function readEvents(rows: unknown[], site: Site, poll: Poll): Reading {
-  const ids = eventIds(rows, site);
+  const ids = eventIds(rows, site, poll);
   return readRows(rows, {
     idOf: (row) => ids.get(row) ?? null,
     read: (row) => readEvent(ids.get(row) ?? '', eventSchema.parse(row), site, poll),

@@ -8,6 +8,7 @@ export function fakePoll(now: string, reply: (url: URL) => Reply) {
   const urls: URL[] = [];
   const poll: Poll = {
     now: Date.parse(now),
+    holds: () => false,
     unknown: (field, value) => void unknowns.push(`${field}: ${value}`),
     async load(url, decode) {
       urls.push(new URL(url));

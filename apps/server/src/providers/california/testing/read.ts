@@ -4,7 +4,7 @@ import { fakePoll, fakeSite } from '../../testing/poll';
 import { california } from '..';
 
 export const ZONE = 'America/Los_Angeles';
-export const sources = california(fakeSite('ca', ZONE, CA_ROUTES));
+const sources = california(fakeSite('ca', ZONE, CA_ROUTES));
 
 export const elements = (fields: object) =>
   Object.entries(fields)
