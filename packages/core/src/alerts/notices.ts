@@ -18,7 +18,7 @@ export interface Notice {
   routeId: string | null;
 }
 
-export const SAMPLE_REGION = 'sample';
+const SAMPLE_REGION = 'sample';
 
 /** Together 1,000 bytes. */
 const TITLE_BYTES = 160;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 /** Always `Date.toISOString()` form, so two instants compare correctly as text. */
 export const instantSchema = z.iso.datetime({ precision: 3 });
 
-export const DIRECTIONS = ['NB', 'SB', 'EB', 'WB', 'both', 'unknown'] as const;
+const DIRECTIONS = ['NB', 'SB', 'EB', 'WB', 'both', 'unknown'] as const;
 export const directionSchema = z.enum(DIRECTIONS).catch('unknown');
 export type Direction = (typeof DIRECTIONS)[number];
 

@@ -21,7 +21,7 @@ export const CONDITIONS = [
 export type Condition = (typeof CONDITIONS)[number];
 const conditionSchema = z.enum(CONDITIONS).catch('unknown');
 
-export const restrictionSchema = z.object({
+const restrictionSchema = z.object({
   direction: directionSchema,
   /** `chains`: chains or traction tyres are required of cars. Advice and truck-only rules are `other`. */
   kind: z.enum(['closed', 'chains', 'other']).catch('other'),

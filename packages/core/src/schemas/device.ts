@@ -24,14 +24,14 @@ export const routeIdSchema = z
 
 export const eventIdSchema = z.string().trim().min(1).max(300).regex(PRINTABLE, 'must be printable text');
 
-export const placeSchema = z.object({
+const placeSchema = z.object({
   name: z.string().max(120),
   ...positionFields,
   mile: z.number().nullable(),
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const stretchSchema = z.object({ from: placeSchema, to: placeSchema });
+const stretchSchema = z.object({ from: placeSchema, to: placeSchema });
 export type Stretch = z.infer<typeof stretchSchema>;
 
 export const routeOptionsSchema = z.object({
@@ -43,7 +43,7 @@ export const routeOptionsSchema = z.object({
 export type RouteOptions = z.infer<typeof routeOptionsSchema>;
 
 /** `days` are those on which the hours start. Equal times mean the whole day. */
-export const alertHoursSchema = z.object({
+const alertHoursSchema = z.object({
   days: weekdaysSchema,
   start: clockTimeSchema,
   end: clockTimeSchema,

@@ -55,7 +55,7 @@ export const scheduleSchema = z.discriminatedUnion('kind', [
 export type Schedule = z.infer<typeof scheduleSchema>;
 
 /** `unlisted`: it left the feed, which says nothing about the road. The others are the provider's word. */
-export const END_REASONS = ['unlisted', 'cleared', 'reopened', 'cancelled'] as const;
+const END_REASONS = ['unlisted', 'cleared', 'reopened', 'cancelled'] as const;
 export type EndReason = (typeof END_REASONS)[number];
 
 /** An incident, or a planned event when it has a `schedule`. A planned event in effect is both. */
@@ -89,7 +89,7 @@ export const roadEventSchema = z.object({
 });
 export type RoadEvent = z.infer<typeof roadEventSchema>;
 
-export const historyEntrySchema = z.object({
+const historyEntrySchema = z.object({
   /** The event's `updatedAt` after this change. */
   at: instantSchema,
   reason: z.enum(['reported', 'updated', 'ended', 'resumed']),

@@ -5,7 +5,7 @@ import { roadEventSchema } from './events';
 import { cameraSchema, plowSchema } from './roadside';
 import { radarSchema, severityIndexSchema, snowfallSchema, weatherAlertSchema } from './weather';
 
-export const routeSchema = z.object({
+const routeSchema = z.object({
   id: z.string(),
   label: z.string(),
   group: z.enum(['interstate', 'us', 'state']),

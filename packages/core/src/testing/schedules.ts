@@ -25,7 +25,7 @@ export const testingTimes = fc
   .map(([change, halfHours]) => change + halfHours * 30 * MINUTE);
 
 /** On the half hour, and never from 1 to 3 AM, which a clock change skips or repeats. */
-export const clockTimes = fc
+const clockTimes = fc
   .integer({ min: 0, max: 47 })
   .filter((half) => half < 2 || half > 5)
   .map((half) => iso(half * 30 * MINUTE).slice(11, 16));

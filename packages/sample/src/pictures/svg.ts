@@ -7,8 +7,8 @@ export function samplePicture(shapes: string[]): string {
   const svg = [
     '<svg xmlns="http://www.w3.org/2000/svg" width="640" height="480" viewBox="0 0 320 240">',
     ...shapes,
-    '<rect x="118" y="196" width="84" height="22" rx="4" fill-opacity=".7"/>',
-    `<path transform="translate(128.5 202)" d="${SAMPLE_LETTERS}" fill="none" stroke="#fff" stroke-width="1.8" stroke-linejoin="round" stroke-linecap="round"/>`,
+    '<rect x="226" y="10" width="84" height="22" rx="4" fill-opacity=".7"/>',
+    `<path transform="translate(236.5 16)" d="${SAMPLE_LETTERS}" fill="none" stroke="#fff" stroke-width="1.8" stroke-linejoin="round" stroke-linecap="round"/>`,
     '</svg>',
   ];
   return `data:image/svg+xml;base64,${btoa(svg.join(''))}`;
