@@ -15,6 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { useFeed } from '@/lib/feeds';
+import { endFacts } from '@/lib/incidents/words';
 import { formatMileposts, useUnits } from '@/lib/units';
 
 const VEHICLES: Record<ChainRule['vehicles'], string> = {
@@ -63,7 +64,7 @@ export function FactsCard({ event, view }: Props): ReactElement {
       'Last update',
       `${formatTime(event.updatedAt, view)}\n${capitalise(formatAge(event.updatedAt, view.now))}`,
     ],
-    ['Planned end', event.plannedEndAt && formatTime(event.plannedEndAt, view)],
+    ...endFacts(event, view),
   ];
   return (
     <Card title={event.status === 'ended' ? 'Last known details' : 'Details'} icon="info">

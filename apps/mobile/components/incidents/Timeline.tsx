@@ -5,7 +5,12 @@ import { Badge, Card, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { themedStyles } from '@/lib/theme';
 
-const REASONS = { reported: 'First listed', updated: 'Updated', ended: 'Ended', resumed: 'Back again' };
+const REASONS = {
+  reported: 'Earliest report we have',
+  updated: 'Updated',
+  ended: 'Ended',
+  resumed: 'Back again',
+};
 
 interface Props {
   history: HistoryEntry[];

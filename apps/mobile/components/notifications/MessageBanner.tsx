@@ -2,13 +2,12 @@ import type { Message } from '@roads/core';
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, IconTile, Text, Touchable } from '@/components/ui';
+import { IconButton, IconTile, Overlay, Text, Touchable } from '@/components/ui';
 import { RADIUS, SPACE } from '@/constants/layout';
 import { FIXED } from '@/constants/palette';
 import { useBanner } from '@/lib/push/receive';
 import { themedStyles } from '@/lib/theme';
 import { lookOfMessage } from './message-look';
-import { Overlay } from './Overlay';
 
 const SHOWN_FOR = 12_000;
 

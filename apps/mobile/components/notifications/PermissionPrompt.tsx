@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { Button, Card, IconTile, Sheet, Text } from '@/components/ui';
+import { Button, Card, IconTile, Overlay, Sheet, Text } from '@/components/ui';
 import { SPACE } from '@/constants/layout';
 import { FIXED } from '@/constants/palette';
 import { askPermission, usePrompt } from '@/lib/push/permission';
 import { system } from '@/lib/push/system';
 import { UNBLOCK_WORDS } from './AlertStatus';
-import { Overlay } from './Overlay';
 
 const PROMISES = [
   { icon: 'starFilled', color: 'accent', text: 'When an incident you track changes or ends' },

@@ -26,7 +26,7 @@ interface Props<T> {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
-  onRefresh: () => void;
+  onRefresh: () => unknown;
 }
 
 function Heading({ group }: { group: Group<unknown> }): ReactElement {

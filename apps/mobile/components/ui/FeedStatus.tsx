@@ -16,10 +16,15 @@ import { Text } from './Text';
 type Aged = Pick<FeedView, 'standing' | 'asOf' | 'refresh' | 'refreshing'> &
   Partial<Pick<FeedView, 'missing' | 'complete' | 'partial'>>;
 
+/** A state's dozen districts can all fail at once, and the banner must leave room for the list. */
+function namesOf(sources: readonly string[]): string {
+  return sources.length > 2 ? `${sources[0]} and ${sources.length - 1} other sources` : sources.join(', ');
+}
+
 /** Why what is shown may not be the whole, current picture; null when it is. */
 function troubleOf({ standing, missing = [], complete, partial }: Aged): string | null {
   if (standing === 'offline') return `No connection. Showing ${partial ? 'part of ' : ''}what was saved.`;
-  if (missing.length > 0) return `Not answering: ${missing.join(', ')}.`;
+  if (missing.length > 0) return `Not answering: ${namesOf(missing)}.`;
   if (standing === 'failing') return 'The latest refresh failed.';
   if (standing === 'stale') return 'Conditions may have changed since.';
   return complete === false && !partial ? 'The latest report looks incomplete.' : null;

@@ -1,11 +1,11 @@
-import { Checkbox } from 'expo-checkbox';
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACE, TARGET } from '@/constants/layout';
+import { SPACE, TARGET } from '@/constants/layout';
 import { FIXED } from '@/constants/palette';
 import { type Ink, useTheme } from '@/lib/theme';
 import { Card, Divider } from './Card';
+import { Checkbox, type CheckboxProps } from './Checkbox';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { ToggleTarget } from './ToggleTarget';
@@ -108,11 +108,7 @@ export function MenuRow({ onPress, selected, disabled, children, ...row }: MenuR
   );
 }
 
-interface ToggleProps extends RowProps {
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
+type ToggleProps = RowProps & CheckboxProps;
 
 export function SwitchRow({ value, onChange, disabled, ...row }: ToggleProps): ReactElement {
   const { colors } = useTheme();
@@ -134,17 +130,10 @@ export function SwitchRow({ value, onChange, disabled, ...row }: ToggleProps): R
 }
 
 export function CheckboxRow({ value, onChange, disabled, ...row }: ToggleProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <ToggleTarget role="checkbox" label={spoken(row)} value={value} onChange={onChange} disabled={disabled}>
       <Row {...row}>
-        <Checkbox
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          color={value ? colors.accent : colors.outline}
-          style={styles.checkbox}
-        />
+        <Checkbox value={value} onChange={onChange} disabled={disabled} />
       </Row>
     </ToggleTarget>
   );
@@ -168,5 +157,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md - SPACE.xxs,
   },
-  checkbox: { width: 22, height: 22, borderRadius: RADIUS.sm },
 });

@@ -12,8 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '@/constants/layout';
 import { useTheme } from '@/lib/theme';
 import { haptic } from './haptics';
+import { ListCell } from './ListCell';
 
-type Refresh = () => Promise<unknown> | void;
+/** The spinner waits for a promise that it returns. */
+type Refresh = () => unknown;
 
 /** The spinner shows only for a pull, so a refresh in the background never moves the page. */
 function usePull(onRefresh: Refresh | undefined): ReactElement<RefreshControlProps> | undefined {
@@ -91,6 +93,7 @@ export function List<T>({ onRefresh, contentContainerStyle, ...rest }: ListProps
   return (
     <FlashList
       {...SCROLLING}
+      CellRendererComponent={ListCell}
       refreshControl={refreshControl}
       contentContainerStyle={StyleSheet.flatten([styles.list, { paddingBottom }, contentContainerStyle])}
       {...rest}

@@ -5,12 +5,13 @@ import { RADIUS, SPACE } from '@/constants/layout';
 import { FIXED } from '@/constants/palette';
 import { themedStyles } from '@/lib/theme';
 import { useToast } from '@/lib/toast';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const SHOWN_FOR = 5000;
 const ABOVE_TAB_BAR = 72;
 
-export function ToastHost(): ReactElement {
+export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
@@ -23,14 +24,18 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // On iOS an overlay covers only what was there before it. Elsewhere a live region must precede its words.
+  if (Platform.OS === 'ios' && !toast) return null;
   return (
-    <View aria-live="polite" style={[styles.host, { bottom: bottom + ABOVE_TAB_BAR }]}>
-      {toast && (
-        <View style={styles.toast}>
-          <Text color="onFill">{toast.message}</Text>
-        </View>
-      )}
-    </View>
+    <Overlay>
+      <View aria-live="polite" style={[styles.host, { bottom: bottom + ABOVE_TAB_BAR }]}>
+        {toast && (
+          <View style={styles.toast}>
+            <Text color="onFill">{toast.message}</Text>
+          </View>
+        )}
+      </View>
+    </Overlay>
   );
 }
 

@@ -13,18 +13,35 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   children: ReactNode;
 }
 
+const NO_BOX = { display: 'contents' };
+
 /** The base of everything that can be tapped. Never put one inside another. */
-export function Touchable({ label, selected, feedback = 'shade', style, ...rest }: Props): ReactElement {
+export function Touchable({
+  label,
+  selected,
+  feedback = 'shade',
+  style,
+  children,
+  ...rest
+}: Props): ReactElement {
   const styles = useStyles();
-  const toggle = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
+  const isWeb = Platform.OS === 'web';
   return (
     <Pressable
       role="button"
-      aria-label={label}
       style={({ pressed }) => [style, pressed && styles[feedback], rest.disabled && styles.disabled]}
-      {...toggle}
+      {...(isWeb ? { 'aria-pressed': selected } : { 'aria-selected': selected, 'aria-label': label })}
       {...rest}
-    />
+    >
+      {isWeb ? (
+        // A control's own aria-label must repeat all of its text, in order. Its face can read as a sentence.
+        <div role="img" aria-label={label} style={NO_BOX}>
+          {children}
+        </div>
+      ) : (
+        children
+      )}
+    </Pressable>
   );
 }
 

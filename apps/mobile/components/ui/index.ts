@@ -7,6 +7,7 @@ export { SearchField, TextField } from './Fields';
 export { FigureTile } from './FigureTile';
 export { haptic } from './haptics';
 export { Icon, IconTile } from './Icon';
+export { Overlay } from './Overlay';
 export { RouteShield } from './RouteShield';
 export { CheckboxRow, MenuRow, Row, RowGroup, SectionHeading, SwitchRow } from './Rows';
 export { List, Screen } from './Screen';

@@ -34,11 +34,11 @@ export function RegionPicker({ onPicked }: { onPicked: () => void }): ReactEleme
     <View style={styles.groups}>
       {GROUPS.filter(([, holds]) => byName.some(holds)).map(([title, holds]) => (
         <RowGroup key={title} title={title}>
-          {byName.filter(holds).map(({ id, name, credit }) => (
+          {byName.filter(holds).map(({ id, name, credit, sample }) => (
             <MenuRow
               key={id}
               label={name}
-              detail={credit}
+              detail={sample ? credit : undefined}
               selected={id === currentId || undefined}
               onPress={() => {
                 useSettings.setState({ regionId: id });

@@ -1,5 +1,6 @@
 import {
   asSentence,
+  expectedEnd,
   formatDay,
   formatTime,
   headline,
@@ -27,6 +28,18 @@ export function cautionsOf({ status, unconfirmed, plannedEndAt }: RoadEvent, now
 
 export function startWords({ startAt }: RoadEvent, view: TimeView): string {
   return `${Date.parse(startAt) > view.now ? 'Starts' : 'Started'} ${formatTime(startAt, view)}`;
+}
+
+/** Recurring work has two ends: that of the shift under way, and that of its last night. */
+export function endFacts(event: RoadEvent, view: TimeView): [name: string, value: string | null][] {
+  const { plannedEndAt, status } = event;
+  const shiftEnd = status === 'active' ? expectedEnd(event, view.now, view.zone) : plannedEndAt;
+  const [shift, job] = [shiftEnd, plannedEndAt].map((end) => end && formatTime(end, view));
+  if (shift === job) return [['Planned end', job ?? null]];
+  return [
+    ['Planned end', shift ?? null],
+    ['Whole job ends', job ?? null],
+  ];
 }
 
 export function spokenRow(event: RoadEvent, notes: string[], view: TimeView): string {

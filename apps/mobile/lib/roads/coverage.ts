@@ -22,7 +22,9 @@ export function coverageOf(named: Record<string, Coverage>): Coverage {
       ...new Set(entries.flatMap(([name, feed]) => (feed.status === 'unavailable' ? name : feed.missing))),
     ],
     refreshing: feeds.some(({ refreshing }) => refreshing),
-    refresh: () => feeds.forEach((feed) => feed.refresh()),
+    refresh: async () => {
+      await Promise.all(feeds.map((feed) => feed.refresh()));
+    },
   };
 }
 

@@ -1,1 +1,0 @@
-export { IncidentRow as EventRow } from '@/components/incidents/IncidentRow';
