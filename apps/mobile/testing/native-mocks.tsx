@@ -97,6 +97,7 @@ jest.mock('expo-notifications', () => ({
     type: require('react-native').Platform.OS,
     data: 'ab'.repeat(32),
   })),
+  unregisterForNotificationsAsync: jest.fn(async () => undefined),
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
   scheduleNotificationAsync: jest.fn(async () => 'notification'),

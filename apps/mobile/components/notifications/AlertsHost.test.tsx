@@ -1,10 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { DAY, MAX_TRACKED } from '@roads/core';
 import { openSettings } from 'expo-linking';
+import { addNetworkStateListener } from 'expo-network';
 import * as Notifications from 'expo-notifications';
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Platform, Text } from 'react-native';
+import { AppState, Platform, Text } from 'react-native';
 import { backend, BackendError } from '@/lib/api';
 import { closureRow, connectStandIn, CYCLE } from '@/lib/api/testing/stand-in';
 import { DataProvider, useFeed, useIncident } from '@/lib/feeds';
@@ -236,6 +237,69 @@ test('a refusal keeps the local state and offers a retry', async () => {
   await press(screen.getAllByRole('button', { name: 'Retry' })[0]);
   expect(screen.getByText('Only while the app is open')).toBeTruthy();
   expect(button(/^Untrack/)).toBeTruthy();
+});
+
+test('a refusal met away from the settings shows its notice there too, until a retry works', async () => {
+  await launch();
+  const save = jest.spyOn(backend, 'saveDevice').mockRejectedValue(new BackendError('Not now.', 403));
+  await track();
+  act(() => router.push({ pathname: '/incident/[id]', params: { id: ID } }));
+  await advance();
+  expect(screen.getByText("Your alert settings weren't accepted")).toBeOnTheScreen();
+  save.mockRestore();
+  await press(button('Retry'));
+  expect(screen.queryByText("Your alert settings weren't accepted")).toBeNull();
+});
+
+test.each([
+  [
+    'a return to the app',
+    () => AppState.addEventListener.mock.calls.map(([, listener]) => listener),
+    'background',
+    'active',
+  ],
+  [
+    'a reconnect',
+    () => [lastListener(addNetworkStateListener)],
+    { isConnected: false },
+    { isConnected: true },
+  ],
+])('%s resends at once what the server never got', async (_, listeners, away, back) => {
+  jest.spyOn(AppState, 'addEventListener').mockClear();
+  await launch();
+  const save = jest.spyOn(backend, 'saveDevice').mockImplementation(offline);
+  await track();
+  act(() => listeners().forEach((listener) => listener(away)));
+  await advance();
+  save.mockClear().mockResolvedValue({ revision: 9, push: 'ready' });
+  act(() => listeners().forEach((listener) => listener(back)));
+  await advance();
+  expect(save.mock.calls[0][1].tracked).toMatchObject([{ incidentId: ID }]);
+  expect(useLink.getState().unsent).toBeNull();
+});
+
+test('a token that the push service rejected is renewed, and only once', async () => {
+  await launch();
+  const { saveDevice } = backend;
+  const save = jest
+    .spyOn(backend, 'saveDevice')
+    .mockImplementation(async (...request) => ({ ...(await saveDevice(...request)), push: 'rejected' }));
+  Notifications.getDevicePushTokenAsync.mockResolvedValueOnce({ type: Platform.OS, data: 'ef'.repeat(32) });
+  await track();
+  await advance(CYCLE);
+  expect(save.mock.lastCall[1].push.token).toBe('ef'.repeat(32));
+  expect(Notifications.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Only while the app is open')).toBeTruthy();
+});
+
+test("a test notification arrives with nothing followed, and says so when it can't be sent", async () => {
+  await launch();
+  await press(button('Send a test notification'));
+  expect(heard).toMatchObject([{ kind: 'test' }]);
+  expect(useBanner.getState().message).toBe(heard[0]);
+  jest.spyOn(backend, 'sendTest').mockImplementation(offline);
+  await press(button('Send a test notification'));
+  expect(useToast.getState().toast.message).toMatch(/couldn't be sent/);
 });
 
 test('a 409 takes up the revision of the server, and a 401 makes a new install', async () => {
