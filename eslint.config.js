@@ -61,7 +61,11 @@ export default defineConfig(
       ],
     },
   },
-  { files: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'off' } },
+  // Jest's mock factories are hoisted above imports, so they have to require.
+  {
+    files: TESTS,
+    rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
   layer(['packages/*/src/**'], '^(node:|react|@roads/(server|mobile))', 'Shared packages are pure.'),
   layer(['apps/mobile/components/**'], '^@/app/|\\.\\./app/', 'Routes import components, never the reverse.'),
   layer(
