@@ -119,6 +119,8 @@ export async function loadFeed<F extends FeedName>(
   const rows: FeedRow<F>[] = [];
   for (let page = 0; page < pages; page += 1) {
     if (page === 1 && rows.length > 0) await onFirstPage?.({ ...cutDown, rows: [...rows] });
+    // A browser's storage answers at once, which would make all the pages one long task.
+    else if (page > 1 && onFirstPage) await new Promise((resolve) => setTimeout(resolve));
     rows.push(...readPage(name, await readText(pageKey(key, page)), stamp));
   }
   if (rows.length < rowCount) return rows.length > 0 ? { ...cutDown, rows } : undefined;

@@ -32,8 +32,11 @@ export interface FeedView<F extends FeedName = FeedName> {
 }
 
 const NONE: string[] = [];
-/** Long enough for the first rows to be drawn before the rest of the cache is read. */
-const FIRST_DRAW = 100;
+/** A list measures itself over its first frames. Counting them, not time, holds on a slow phone too. */
+const FIRST_DRAW_FRAMES = 5;
+
+const nextFrame = (): Promise<void> =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 const feedKey = (regionId: string, name: FeedName): string[] => ['feed', regionId, name];
 
@@ -47,9 +50,9 @@ async function restore<F extends FeedName>(regionId: string, name: F): Promise<v
     if (heldFeed(regionId, name) !== shown) return;
     shown = queryClient.setQueryData<HeldFeed<F>>(feedKey(regionId, name), cached, { updatedAt: 0 });
   };
-  const showEarly = (first: HeldFeed<F>): Promise<void> => {
+  const showEarly = async (first: HeldFeed<F>): Promise<void> => {
     show(first);
-    return new Promise((resolve) => setTimeout(resolve, FIRST_DRAW));
+    for (let frame = 0; frame < FIRST_DRAW_FRAMES; frame += 1) await nextFrame();
   };
   show(await loadFeed(regionId, name, name === 'incidents' ? showEarly : undefined));
 }
