@@ -226,6 +226,15 @@ test('with no signal a Track waits on the phone, and is then told what it missed
   expect(heard).toMatchObject([{ reason: 'updated' }]);
 });
 
+test('a Track that a weak signal dropped is sent again within seconds', async () => {
+  await launch();
+  const save = jest.spyOn(backend, 'saveDevice').mockImplementationOnce(offline);
+  await track();
+  await advance(2000);
+  expect(save).toHaveBeenCalledTimes(2);
+  expect(screen.queryByText('Waiting for signal')).toBeNull();
+});
+
 test('a refusal keeps the local state and offers a retry', async () => {
   await launch();
   const save = jest

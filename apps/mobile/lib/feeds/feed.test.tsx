@@ -73,6 +73,14 @@ describe('a feed', () => {
     expect(result.current).toMatchObject({ standing: 'stale', status: 'ready' });
   });
 
+  it('is asked for again within seconds when a request gets no answer', async () => {
+    jest.spyOn(backend, 'feed').mockRejectedValueOnce(new BackendError('No answer', null));
+    const { result } = await watch(useIncidents);
+    expect(result.current.status).toBe('unavailable');
+    await advance(8000);
+    expect(result.current).toMatchObject({ status: 'ready', standing: 'live' });
+  });
+
   it('settles a refresh only when the answer is in', async () => {
     const { result } = await watch(useIncidents);
     alter('feed', (feed) => new Promise((resolve) => setTimeout(resolve, 3000, feed)));

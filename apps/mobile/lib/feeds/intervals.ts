@@ -1,9 +1,12 @@
 import { type FeedName, MINUTE, type Region } from '@roads/core';
+import { statusOf } from '@/lib/api';
 
 const ROAD = 2 * MINUTE;
 const WEATHER = 15 * MINUTE;
 const SHORTEST = 3000;
 const AFTER_FAILURE = 30_000;
+/** A request that got no answer was most often dropped by a weak signal, and the next may get through. */
+export const AFTER_NO_ANSWER = 8000;
 
 /** How often each feed is refreshed, in order of its claim on the cache. */
 export const FEED_INTERVALS: Record<FeedName, number> = {
@@ -27,12 +30,13 @@ export function intervalOf(name: FeedName, region?: Pick<Region, 'pollSeconds'>)
 
 interface Refreshing {
   staleTime: number;
-  refetchInterval: (query: { state: { status: string } }) => number;
+  refetchInterval: (query: { state: { error: Error | null } }) => number;
 }
 
 export function refreshingEvery(interval: number): Refreshing {
   return {
     staleTime: interval / 2,
-    refetchInterval: ({ state }) => (state.status === 'error' ? Math.min(interval, AFTER_FAILURE) : interval),
+    refetchInterval: ({ state: { error } }) =>
+      error ? Math.min(interval, statusOf(error) === null ? AFTER_NO_ANSWER : AFTER_FAILURE) : interval,
   };
 }

@@ -11,11 +11,15 @@ import { system } from './system';
 import { dropLongEnded } from './tracking';
 
 const UPKEEP_EVERY = 30_000;
+/** A weak signal drops one request and passes the next, so the first resends don't wait for the upkeep. */
+const QUICK_RESENDS = [2000, 5000, 10_000];
 
 /** Keeps the server told and listens to it for as long as the app is open. Returns a way to stop. */
 export function startAlerts(onTap: (payload: unknown) => void): () => void {
   let listening: AbortController | undefined;
   let hasRenewed = false;
+  let resends = 0;
+  let resend: ReturnType<typeof setTimeout> | undefined;
 
   function listenAfresh(): void {
     listening?.abort();
@@ -44,6 +48,13 @@ export function startAlerts(onTap: (payload: unknown) => void): () => void {
       hasRenewed = true;
       void refreshRegistration(true);
     }),
+    useLink.subscribe(({ unsent }, before) => {
+      if (unsent === before.unsent) return;
+      clearTimeout(resend);
+      const wait = unsent?.refusal === null ? QUICK_RESENDS[resends] : undefined;
+      resends = unsent ? resends + 1 : 0;
+      if (wait) resend = setTimeout(() => void pushService.register(), wait);
+    }),
     focusManager.subscribe((isFocused) => (isFocused ? resume() : listening?.abort())),
     onlineManager.subscribe((isOnline) => isOnline && resume()),
     followFeeds(),
@@ -62,6 +73,7 @@ export function startAlerts(onTap: (payload: unknown) => void): () => void {
 
   return () => {
     clearInterval(upkeep);
+    clearTimeout(resend);
     listening?.abort();
     stops.forEach((stop) => stop());
   };

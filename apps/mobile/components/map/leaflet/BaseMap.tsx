@@ -28,7 +28,7 @@ function useMapFile<T>(name: string): T | undefined {
     if (!response.ok) throw new Error(`The map "${name}" answered ${response.status}.`);
     return response.json() as Promise<T>;
   };
-  const query = { queryKey: [BASE_MAP_FOLDER, name], queryFn, staleTime: Infinity };
+  const query = { queryKey: [BASE_MAP_FOLDER, name], queryFn, staleTime: Infinity, retry: 4 };
   return useQuery(query, queryClient).data;
 }
 
