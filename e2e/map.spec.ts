@@ -131,7 +131,7 @@ test('a tap on a road tells its condition, and a tap beside it puts that away', 
 
 test('layers are remembered, and one that failed is named', async ({ page, launch }) => {
   await openApp(page, await launch({ ...FEEDS, plows: { status: 500 } }));
-  await expect(page.getByText('Missing from the map: plows.')).toBeVisible();
+  await expect(page.getByText('Plows unavailable')).toBeVisible();
   await button(page, 'Incidents, 2').click();
   await expect(button(page, CRASH)).toHaveCount(0);
   await page.reload();
@@ -188,4 +188,17 @@ test('locate me explains a refusal, and shows the traveler once allowed', async 
   await button(page, 'Show my location').click();
   await expect(page.getByRole('img', { name: 'Your location' })).toBeInViewport();
   await expect(button(page, /Echo Summit/)).not.toBeInViewport();
+});
+
+test.describe('on a first visit', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('the map outlasts a dropped script and missing outlines', async ({ page, launch }) => {
+    await page.route('**/LeafletMap-*.js', (route) => route.abort());
+    await page.route('**/base-map/*.json', (route) => route.fulfill({ status: 404, json: { error: {} } }));
+    await openApp(page, await launch(FEEDS));
+    await expect(page.getByText("The map didn't load")).toBeVisible();
+    await page.unroute('**/LeafletMap-*.js');
+    await expect(button(page, CRASH)).toBeVisible();
+  });
 });
