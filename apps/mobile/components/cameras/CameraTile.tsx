@@ -31,7 +31,6 @@ function TileFrame({ id, name, caption, spoken, grayed, children }: FrameProps):
       onPress={() => router.push({ pathname: '/camera/[id]', params: { id } })}
       style={styles.tile}
     >
-      {children}
       <View style={styles.words}>
         <Text variant="label" color={grayed ? 'muted' : 'text'} numberOfLines={2}>
           {name}
@@ -40,6 +39,7 @@ function TileFrame({ id, name, caption, spoken, grayed, children }: FrameProps):
           {caption}
         </Text>
       </View>
+      {children}
     </Touchable>
   );
 }
@@ -53,12 +53,13 @@ interface Props {
 function LiveTile({ camera, note }: Props): ReactElement {
   const picture = usePicture(camera);
   const { absence, age, isStale } = picture;
+  const road = camera.roadway && roadWords(camera);
   return (
     <TileFrame
       id={camera.id}
       name={camera.name}
-      caption={joined([camera.roadway, note], ' · ')}
-      spoken={joined([camera.roadway && roadWords(camera), note, absence, age, isStale && 'stale'], ', ')}
+      caption={joined([road, note], ' · ')}
+      spoken={joined([road, note, absence, age, isStale && 'stale'], ', ')}
       grayed={camera.disabled}
     >
       <CameraPicture picture={picture} />
@@ -76,9 +77,10 @@ export function UnlistedTile({ id }: { id: string }): ReactElement {
   const name = useFavorite(id)?.name ?? 'Saved camera';
   const isLoading = useFeed('cameras', regionOf(id)).status === 'loading';
   const caption = isLoading ? 'Loading' : 'Not listed right now';
+  const reason = isLoading ? 'No image yet' : 'Image unavailable';
   return (
-    <TileFrame id={id} name={name} caption={caption} spoken={caption} grayed>
-      <NoPicture reason={isLoading ? 'Loading' : 'Image unavailable'} />
+    <TileFrame id={id} name={name} caption={caption} spoken={`${caption}, ${reason}`} grayed>
+      <NoPicture reason={reason} />
     </TileFrame>
   );
 }
@@ -86,6 +88,9 @@ export function UnlistedTile({ id }: { id: string }): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
+    // The words come first in the page, in the order that the label says them.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     borderRadius: RADIUS.md,
     borderCurve: 'continuous',
     overflow: 'hidden',
