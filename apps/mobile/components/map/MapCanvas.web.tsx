@@ -18,7 +18,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     const load = (): Promise<void> =>
       import('./leaflet/LeafletMap').then(setLoaded, () => {
         setLoaded('failed');
-        if (isWanted) again = setTimeout(load, AFTER_NO_ANSWER);
+        if (isWanted) again = setTimeout(() => void load(), AFTER_NO_ANSWER);
       });
     void load();
     return () => {

@@ -48,7 +48,7 @@ export function MapStanding({ region, feeds, refresh, refreshing }: Props): Reac
           color="red"
           title="Data unavailable, retry"
           message={`Missing from the map: ${layerWords(unavailable)}.`}
-          action={{ label: 'Retry', onPress: refresh, busy: refreshing }}
+          action={{ label: 'Retry', onPress: () => void refresh(), busy: refreshing }}
         />
       )}
       <View style={styles.notes}>

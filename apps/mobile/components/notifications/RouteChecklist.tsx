@@ -59,7 +59,12 @@ export function RouteChecklist(): ReactElement {
 
   const empty = {
     loading: <Skeleton label="Loading routes" count={6} height={52} />,
-    unavailable: <ErrorState title="Data unavailable, retry" action={{ label: 'Retry', onPress: refresh }} />,
+    unavailable: (
+      <ErrorState
+        title="Data unavailable, retry"
+        action={{ label: 'Retry', onPress: () => void refresh() }}
+      />
+    ),
     unpublished: <EmptyState icon="road" title="No routes are listed here." />,
     ready: <EmptyState title="No routes match your search." message="Try its number alone, such as 80." />,
   }[status];
