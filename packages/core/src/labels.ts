@@ -1,6 +1,6 @@
 import { directionWords } from './roads';
 import { type Condition, CONDITIONS } from './schemas/conditions';
-import type { IncidentType, RoadEvent } from './schemas/events';
+import type { ChainRule, IncidentType, RoadEvent } from './schemas/events';
 
 export const TYPE_WORDS: Record<IncidentType, string> = {
   collision: 'Collision',
@@ -31,6 +31,16 @@ export const CONDITION_WORDS: Record<Condition, string> = {
   unknown: 'Unknown',
   dry: 'Dry',
 };
+
+/** "R-2: Chains are required…", without a level that the sentence only says again. */
+export function ruleWords({ level, requirement }: Pick<ChainRule, 'level' | 'requirement'>): string {
+  const said = requirement.toLowerCase();
+  const isRestated = level
+    .toLowerCase()
+    .split(' ')
+    .every((word) => said.includes(word));
+  return [!isRestated && level, requirement].filter(Boolean).join(': ');
+}
 
 /** Worst first. */
 export function compareConditions(a: Condition, b: Condition): number {

@@ -9,6 +9,7 @@ import {
   type Stretch,
   type TimeView,
   TYPE_WORDS,
+  ruleWords,
 } from '@roads/core';
 import { CONDITION_LOOKS, type Look, TYPE_LOOKS } from '@/constants/looks';
 import { collect, type Some } from './collect';
@@ -54,9 +55,6 @@ function closedWords(closures: Post[]): string {
   const last = parts.pop();
   return `closed ${[...parts, parts.length > 0 ? `and ${last}` : last].join(', ')}`;
 }
-
-const ruleWords = ({ level, requirement }: ChainPost): string =>
-  [level, requirement].filter(Boolean).join(': ');
 
 /** Each different rule once, with every report of it. A rule for all vehicles is under `cars`. */
 export function chainRules(chains: ChainPost[], who: 'cars' | 'trucks'): Some<ChainPost>[] {

@@ -1,4 +1,4 @@
-import { headline, placeWords, roadWords, subjectWords, TYPE_WORDS } from '../labels';
+import { headline, placeWords, roadWords, ruleWords, subjectWords, TYPE_WORDS } from '../labels';
 import type { Edit } from '../reconcile/edits';
 import type { Revision } from '../reconcile/events';
 import type { PollContext } from '../reconcile/state';
@@ -44,8 +44,8 @@ function movedEnd(before: RoadEvent, after: RoadEvent, view: TimeView): string {
 
 function chainWords({ chainRule: was }: RoadEvent, { chainRule: rule }: RoadEvent): string {
   if (!rule) return 'No chain rule is listed now';
-  const level = was && was.level !== rule.level ? `Changed from ${was.level} to ${rule.level}` : rule.level;
-  return `${level}: ${rule.requirement}`;
+  if (!was || was.level === rule.level) return ruleWords(rule);
+  return `Changed from ${was.level} to ${rule.level}: ${rule.requirement}`;
 }
 
 const EDIT_WORDS: Record<Edit, (before: RoadEvent, after: RoadEvent, view: TimeView) => string> = {
@@ -89,7 +89,7 @@ export function standingWords(event: RoadEvent, view: TimeView): string {
       reason === 'unlisted' && event.isFullClosure ? 'That does not confirm that the road is open' : '';
     return sentences(END_WORDS[reason], caution);
   }
-  const rule = event.chainRule ? `${event.chainRule.level}: ${event.chainRule.requirement}` : '';
+  const rule = event.chainRule ? ruleWords(event.chainRule) : '';
   return sentences(rule || clip(event.description, 600), endWords(event, view)) || 'No details were given.';
 }
 
