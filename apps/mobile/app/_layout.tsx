@@ -1,6 +1,7 @@
 import { SplashScreen } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CameraSync } from '@/components/cameras/CameraSync';
 import { AppTheme } from '@/components/navigation/AppTheme';
 import { RootStack } from '@/components/navigation/RootStack';
 import { useAppFonts } from '@/components/navigation/useAppFonts';
@@ -20,6 +21,7 @@ function App(): ReactElement {
   return (
     <AppTheme>
       <RootStack />
+      <CameraSync />
       <AlertsHost />
       <ToastHost />
     </AppTheme>

@@ -6,7 +6,6 @@ import { SPACE } from '@/constants/layout';
 import { createGroup, useGroups } from '@/lib/cameras/groups';
 import { useSettings } from '@/lib/stores/settings';
 import { AllPane } from './AllPane';
-import { CameraSync } from './CameraSync';
 import { GroupNameSheet } from './GroupNameSheet';
 import { FavoritesPane, GroupPane } from './SavedPanes';
 
@@ -52,7 +51,6 @@ export function CamerasTab(): ReactElement {
         onSave={(name) => show(createGroup(name))}
         onClose={() => setNaming(false)}
       />
-      <CameraSync />
     </Screen>
   );
 }

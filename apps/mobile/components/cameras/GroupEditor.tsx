@@ -15,7 +15,6 @@ import { idOf, useSlots } from '@/lib/cameras/catalog';
 import { type CameraGroup, renamed, withoutCameras, withoutGroup } from '@/lib/cameras/group-rules';
 import { changeGroups, useGroups } from '@/lib/cameras/groups';
 import { CameraPicker } from './CameraPicker';
-import { CameraSync } from './CameraSync';
 import { fillOf } from './group-parts';
 import { GroupNameSheet } from './GroupNameSheet';
 
@@ -71,7 +70,6 @@ function Editor({ group }: { group: CameraGroup }): ReactElement {
           leave();
         }}
       />
-      <CameraSync />
     </Screen>
   );
 }

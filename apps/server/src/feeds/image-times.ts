@@ -4,8 +4,8 @@ import { cameraSchema, type ImageTimes, MINUTE, toInstant } from '@roads/core';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 import { Agent, buildConnector, fetch } from 'undici';
+import { onMirror, userAgent } from '../outgoing';
 import type { Settings } from '../settings';
-import { VERSION } from '../version';
 import type { Snapshot } from './edition';
 
 const TIMEOUT_MS = 2500;
@@ -83,17 +83,13 @@ export class ImageTimeReader {
 
   private async ask(url: string): Promise<string | null> {
     const { mirrorUrl, contact } = this.settings;
-    const { host, pathname, search } = new URL(url);
-    const { ok, headers } = await fetch(
-      mirrorUrl === undefined ? url : `${mirrorUrl}/${host}${pathname}${search}`,
-      {
-        method: 'HEAD',
-        redirect: 'manual',
-        headers: { 'user-agent': `road-conditions/${VERSION}${contact ? ` (${contact})` : ''}` },
-        dispatcher: this.agent,
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      },
-    );
+    const { ok, headers } = await fetch(mirrorUrl === undefined ? url : onMirror(mirrorUrl, url), {
+      method: 'HEAD',
+      redirect: 'manual',
+      headers: { 'user-agent': userAgent(contact) },
+      dispatcher: this.agent,
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
     const time = ok ? toInstant(headers.get('last-modified')) : null;
     return time !== null && Date.parse(time) <= this.now() + CLOCK_SLACK ? time : null;
   }

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import pThrottle from 'p-throttle';
 import { fetch, type Response } from 'undici';
+import { onMirror, userAgent } from '../outgoing';
 import { type Answer, type Poll, type Source, UpstreamError } from '../providers/provider';
 import { retryAfterOf } from '../retry-after';
 import type { Settings } from '../settings';
-import { VERSION } from '../version';
 
 const MAX_BYTES = 64 * 1024 * 1024;
 const TIMEOUT_MS = 30_000;
@@ -75,14 +75,12 @@ export class Upstream {
     signal: AbortSignal,
   ): Promise<Answer> {
     const { mirrorUrl, standInUrl, contact } = this.settings;
-    const { host, pathname, search } = new URL(url);
+    const { host, pathname } = new URL(url);
     const place = host + pathname;
     const mirrored = mirrorUrl !== undefined && !(standInUrl && url.startsWith(standInUrl));
     if (source.rateLimit && !mirrored) await this.waitTurn(host, source.rateLimit);
 
-    const headers: Record<string, string> = {
-      'user-agent': `road-conditions/${VERSION}${contact ? ` (${contact})` : ''}`,
-    };
+    const headers: Record<string, string> = { 'user-agent': userAgent(contact) };
     const { etag, 'last-modified': modified } = known?.headers ?? {};
     if (typeof etag === 'string') headers['if-none-match'] = etag;
     else if (typeof modified === 'string') headers['if-modified-since'] = modified;
@@ -93,7 +91,7 @@ export class Upstream {
     signal.addEventListener('abort', abort);
     try {
       signal.throwIfAborted();
-      const response = await fetch(mirrored ? `${mirrorUrl}/${place}${search}` : url, {
+      const response = await fetch(mirrored ? onMirror(mirrorUrl, url) : url, {
         headers,
         signal: request.signal,
       });
