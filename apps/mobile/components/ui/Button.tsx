@@ -79,6 +79,7 @@ export function IconButton(props: IconButtonProps): ReactElement {
   return (
     <Touchable
       label={label}
+      aria-label={label}
       onPress={pressWithHaptic(props)}
       disabled={disabled}
       selected={selected}

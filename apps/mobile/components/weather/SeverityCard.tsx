@@ -18,9 +18,9 @@ export function SeverityCard({ region }: { region: Region }): ReactElement {
   const index = feed.rows?.[0];
   const broken = index?.imageUrl === failedUrl;
 
-  function refresh(): void {
+  function refresh(): Promise<void> {
     setFailedUrl(null);
-    feed.refresh();
+    return feed.refresh();
   }
 
   return (
