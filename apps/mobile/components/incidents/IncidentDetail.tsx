@@ -93,7 +93,7 @@ function Known({ event, report }: { event: RoadEvent; report: IncidentView }): R
         <FeedStatus feed={report} zone={view.zone} style={styles.status} />
       </View>
       {isTracked && isActive && <AlertStatus />}
-      {isActive && event.chainRule && <ChainCard rule={event.chainRule} />}
+      {isActive && event.chainRule && <ChainCard rule={event.chainRule} description={event.description} />}
       {isActive && event.schedule && <ScheduleCard event={event} view={view} />}
       <FactsCard event={event} view={view} />
       {report.history?.length ? <Timeline history={report.history} since={since} view={view} /> : null}

@@ -24,11 +24,12 @@ const VEHICLES: Record<ChainRule['vehicles'], string> = {
   commercial: 'Applies to commercial vehicles only',
 };
 
-export function ChainCard({ rule }: { rule: ChainRule }): ReactElement {
+/** Some agencies' descriptions quote the rule, which is then not repeated. */
+export function ChainCard({ rule, description }: { rule: ChainRule; description: string }): ReactElement {
   return (
     <Card title={`Chain rule: ${rule.level}`} icon="chains">
       <Badge color="sky" icon="car" label={VEHICLES[rule.vehicles]} />
-      <Text>{rule.requirement}</Text>
+      {!description.includes(rule.requirement) && <Text>{rule.requirement}</Text>}
     </Card>
   );
 }
