@@ -71,7 +71,7 @@ test('acceptance check 2: a new group has its 3 tiles in the order added, after 
   await page.reload();
   await button(page, 'Canyon commute').click();
   await expect(tiles(page)).toHaveText([/Exit 9/, /Exit 2/, /Exit 5/]);
-  await expect(page.getByRole('button', { name: /Collision.*Kingvale/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Collision.*Kingvale/ })).toBeVisible();
 });
 
 test('acceptance check 3: a 31st camera shows the limit, and the count stays 30', async ({

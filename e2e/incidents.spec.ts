@@ -49,9 +49,7 @@ test('a tracked incident shows its update and its ending, and stays tracked afte
 test('sorting and filters work and are remembered', async ({ page, launch }) => {
   await openApp(page, await launch({ incidents: [crash, closure] }), '/incidents');
   await expect(rows(page)).toHaveCount(2);
-  // Rows and tiles are named by a sentence, which this rule reads as differing from their visible text.
-  const findings = await seriousFindings(page);
-  expect(findings.filter((finding) => !finding.startsWith('label-content-name-mismatch'))).toEqual([]);
+  expect(await seriousFindings(page)).toEqual([]);
   const top = async (place) => (await rows(page).filter({ hasText: place }).boundingBox()).y;
   expect(await top('Kingvale')).toBeLessThan(await top('Echo Summit'));
   await button(page, 'Worst first').click();
@@ -73,4 +71,55 @@ test('an incident can be found, opened and tracked by keyboard alone', async ({ 
     await page.keyboard.press('Enter');
   }
   await expect(button(page, 'Tracked, 1')).toBeVisible();
+});
+
+const many = Array.from({ length: 80 }, (_, index) =>
+  incidentRow(`spin-${index}`, {
+    location: `Exit ${100 + index}`,
+    type: index % 3 === 0 ? 'hazard' : 'collision',
+    startAt: new Date(Date.parse('2026-01-05T08:00:00Z') - index * 60_000).toISOString(),
+  }),
+);
+const exit = (page, number) => rows(page).filter({ hasText: `Exit ${number}` });
+const isInOrder = (page) =>
+  rows(page).evaluateAll((all) => {
+    const tops = all.map((row) => row.getBoundingClientRect().top);
+    return tops.length > 3 && tops.every((top, index) => index === 0 || top > tops[index - 1]);
+  });
+
+test('Tab follows the order shown, through recycled and filtered rows', async ({ page, launch }) => {
+  await openApp(page, await launch({ incidents: many }), '/incidents');
+  await exit(page, 100).focus();
+  for (let number = 101; number < 130; number++) {
+    await expect(exit(page, number)).toBeAttached();
+    await expect.poll(() => isInOrder(page)).toBe(true);
+    // Past the row's star, to the next row.
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(exit(page, number)).toBeFocused();
+  }
+  await button(page, 'Worst first').click();
+  await expect(exit(page, 101)).toBeVisible();
+  await expect.poll(() => isInOrder(page)).toBe(true);
+  await page.getByRole('searchbox').fill('spun out');
+  await button(page, /^Collisions, /).click();
+  await expect.poll(() => isInOrder(page)).toBe(true);
+});
+
+test('a refresh that adds incidents moves neither the row being read nor the focus', async ({
+  page,
+  launch,
+}) => {
+  const product = await launch({ incidents: many.slice(3) });
+  await openApp(page, product, '/incidents');
+  await exit(page, 103).hover();
+  await page.mouse.wheel(0, 1200);
+  const row = exit(page, 113);
+  await expect(row).toBeInViewport();
+  await row.focus();
+  const { y } = await row.boundingBox();
+  await product.standIn.publish(many);
+  await expect(page.getByText(/80 incidents/)).toBeVisible();
+  await expect.poll(async () => Math.abs((await row.boundingBox()).y - y)).toBeLessThan(2);
+  await expect(row).toBeFocused();
 });

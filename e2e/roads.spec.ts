@@ -28,12 +28,12 @@ const I80 = '/route/standin:I-80';
 
 const button = (page, name) => page.getByRole('button', { name });
 
-/** A recycling list keeps its rows in any order in the document, so they are read from top to bottom. */
+/** From top to bottom, as they are drawn. */
 const namesOf = (rows) =>
   rows.evaluateAll((all) =>
     all
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((row) => row.ariaLabel.split(/[,.]/)[0]),
+      .map((row) => row.querySelector('[aria-label]').ariaLabel.split(/[,.]/)[0]),
   );
 const sections = (page) => namesOf(button(page, /Updated .* ago\.$/));
 

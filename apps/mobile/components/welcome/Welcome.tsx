@@ -15,7 +15,11 @@ export function Welcome({ onDone }: { onDone: () => void }): ReactElement {
     <View style={[styles.page, { paddingTop: top }]}>
       <Screen>
         <View style={styles.intro}>
-          <Image source={require('@/assets/icon.png')} style={styles.mark} alt="" />
+          <Image
+            source={require('@/assets/icon.png')}
+            style={styles.mark}
+            accessibilityLabel="Road Conditions"
+          />
           <Text variant="display" role="heading">
             Where do you drive?
           </Text>
