@@ -187,7 +187,7 @@ it.each([
   [
     'Between Sand and Gravel Road (Alma) and Oak Street (20 miles east of Como)',
     30,
-    'between Alma and 20 miles east of Como',
+    'from Alma to 20 miles east of Como',
   ],
   ['At Exit 12: Oak Street (near Rifle)', 0, 'near Rifle'],
 ])('names %j, %d miles long, in a few words', (opening, miles, location) => {

@@ -46,13 +46,19 @@ function endName(end: End): string {
   return end.town && !isPass(end) ? townWords(end.town).words : shortName(end);
 }
 
+/** "Between 8 miles south of Fairplay and Alma" doesn't read, so a distance takes "from" and "to". */
+function between(start: string, end: string): string {
+  const hasDistance = [start, end].some((name) => /(?:north|south|east|west) of /.test(name));
+  return hasDistance ? `from ${start} to ${end}` : `between ${start} and ${end}`;
+}
+
 function stretchWords(from: End, to: End, miles: number): string {
   const [start, end] = [endName(from), endName(to)];
-  if (from.town && to.town) return start === end ? around(to.town) : `between ${start} and ${end}`;
+  if (from.town && to.town) return start === end ? around(to.town) : between(start, end);
   // An exit that is named for a pass leads to it, and is not on it.
   const pass = [from, to].find((one) => isPass(one) && !/^exit /i.test(one.landmark));
   if (pass && miles <= SHORT_MILES) return shortName(pass);
-  if (!to.town || from.town) return start === end ? `near ${start}` : `between ${start} and ${end}`;
+  if (!to.town || from.town) return start === end ? `near ${start}` : between(start, end);
   if (miles <= SHORT_MILES || from.landmark === to.landmark || DISTANCE.exec(to.town)?.[2])
     return around(to.town);
   return `between ${start} and ${shortName(to)} (${townWords(to.town).words})`;
