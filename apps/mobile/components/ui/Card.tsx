@@ -15,7 +15,7 @@ const STATUSES = {
 } as const;
 export type CardStatus = keyof typeof STATUSES;
 
-export function StatusPill({ status }: { status: CardStatus }): ReactElement {
+function StatusPill({ status }: { status: CardStatus }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { word, color } = STATUSES[status];

@@ -47,6 +47,8 @@ export function Segmented<T>({ label, options, value, onChange }: Props<T>): Rea
 const useStyles = themedStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
+    // Large text takes a second line, where shrinking would break its words.
+    flexWrap: 'wrap',
     borderRadius: RADIUS.md,
     borderCurve: 'continuous',
     backgroundColor: colors.raised,

@@ -1,6 +1,6 @@
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
-export { Card, type CardStatus, Divider, StatusPill } from './Card';
+export { Card, Divider } from './Card';
 export { Chip, ChipRow } from './Chip';
 export { cardStatusOf, FeedBanner, FeedPlaceholder, FeedStatus } from './FeedStatus';
 export { SearchField, TextField } from './Fields';
