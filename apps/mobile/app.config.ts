@@ -39,7 +39,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Shows where you are on the map, and what is near you.',
+        locationWhenInUsePermission: 'Shows where you are on the map.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
