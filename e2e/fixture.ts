@@ -36,6 +36,8 @@ export const test = base.extend<{ launch: (feeds?, settings?) => Promise<Product
 /** What axe finds serious or critical on the page as it stands. */
 export async function seriousFindings(page) {
   await page.evaluate(axe.source);
+  // A dialog gets its role only once it has finished opening.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const { violations } = await page.evaluate(() => globalThis.axe.run());
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -54,6 +54,8 @@ export function GroupList(): ReactElement {
             rowGap={SPACE.sm}
             customHandle
             dragActivationDelay={0}
+            // The handle does nothing else, so a quick first movement must not cancel the drag.
+            dragActivationFailOffset={Infinity}
             activeItemScale={1.02}
             overDrag="vertical"
             onDragEnd={({ data, toIndex }) => changeGroups(moved, data[toIndex]?.id ?? '', toIndex)}
